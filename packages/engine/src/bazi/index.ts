@@ -1,0 +1,4 @@
+export * from './chart';
+export * from './columns';
+export * from './interactions';
+export * from './luck';

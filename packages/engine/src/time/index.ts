@@ -1,0 +1,3 @@
+export * from './equationOfTime';
+export * from './solarTime';
+export * from './zones';
