@@ -1,0 +1,3 @@
+export * from './bazi';
+export * from './calendar';
+export * from './signs';
