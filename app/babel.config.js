@@ -1,0 +1,2 @@
+// jest-expo's platform presets read this file; Metro uses the same preset by default.
+module.exports = { presets: ['babel-preset-expo'] };

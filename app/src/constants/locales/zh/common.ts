@@ -1,0 +1,30 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  appName: '命理智询',
+  tabs: { home: '首页', chat: '对话', charts: '排盘', calendar: '日历', library: '典籍' },
+  back: '返回',
+  cancel: '取消',
+  clear: '清除',
+  close: '关闭',
+  delete: '删除',
+  done: '完成',
+  edit: '编辑',
+  save: '保存',
+  retry: '重试',
+  remove: '移除{{name}}',
+  loading: '加载中',
+  premium: '会员',
+  needsConnection: '需要联网',
+  failed: '操作没有成功，请再试一次。',
+  format: { date: 'YYYY年M月D日', longDate: 'YYYY年M月D日 dddd', dayAndMonth: 'M月D日', month: 'YYYY年M月' },
+  pickDate: '从日历中选择',
+  pickTime: '从时钟中选择',
+  discard: { title: '放弃修改？', body: '这里填写的内容还没有保存。', confirm: '放弃' },
+  typedDate: {
+    empty: '请输入日期，例如 1990-06-15。',
+    unreadable: '请按“年-月-日”填写，年份写四位，例如 1990-06-15。',
+    ambiguous: '分不清哪个是月、哪个是日。请把年份写在最前面：年-月-日。',
+    impossible: '没有这一天。',
+  },
+};

@@ -1,0 +1,10 @@
+export { account } from './account';
+export { calendar } from './calendar';
+export { charts } from './charts';
+export { chat } from './chat';
+export { common } from './common';
+export { home } from './home';
+export { library } from './library';
+export { people } from './people';
+export { readings } from './readings';
+export { sync } from './sync';

@@ -1,0 +1,5 @@
+import type { ScreenTable } from '../routes';
+
+export const CALENDAR_STACK: ScreenTable = {};
+
+export const CALENDAR_SCREENS: ScreenTable = {};

@@ -1,0 +1,5 @@
+import type { ScreenTable } from '../routes';
+
+export const CHAT_STACK: ScreenTable = {};
+
+export const CHAT_SCREENS: ScreenTable = {};
