@@ -1,0 +1,1 @@
+export type { MentionContext, Mentions, MentionSpan, PersonOffer, WhichQuestion } from './types';
