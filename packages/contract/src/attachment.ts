@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { quoteSchema } from './library';
+
+/** What a question points at besides people. It is small, and stays with the question for its follow-ups. */
+export const focusSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('quote'), quote: quoteSchema }),
+]);
+export type Focus = z.infer<typeof focusSchema>;
+
+/** The facts that the device works out for one request, from the focus or from the turn itself. */
+export const attachmentSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('quote'), quote: quoteSchema }),
+]);
+export type Attachment = z.infer<typeof attachmentSchema>;
