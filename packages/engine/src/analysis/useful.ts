@@ -1,0 +1,105 @@
+import { elementInRole, elementOf, roleOf, type Element, type ElementRole } from '../ganzhi';
+import { signsOf } from './forces';
+import { TOKEN_SHARE } from './strength';
+import { carriersOf, isRooted, isShown, shareOfRole, type Survey } from './survey';
+import type { Closeness, Fault, Following, Stance, Strength, UsefulGod } from './types';
+
+type Remedies = readonly [ElementRole, ...ElementRole[]];
+type Sides = Record<'favourable' | 'unfavourable', readonly ElementRole[]>;
+
+/** 体用: what mends each fault, the best first. */
+const REMEDIES: Record<Exclude<Fault, 'following'>, Remedies> = {
+  'much-resource': ['wealth', 'output', 'officer'],
+  'many-companions': ['output', 'officer', 'wealth'],
+  'light-officer': ['wealth', 'officer', 'output'],
+  'level-officer': ['output', 'resource'],
+  'heavy-officer': ['resource', 'companion'],
+  'much-output': ['resource', 'companion'],
+  'heavy-wealth': ['companion', 'resource'],
+};
+
+const BALANCING_SIDES: Record<ElementRole, Sides> = {
+  resource: { favourable: ['companion'], unfavourable: ['wealth', 'output'] },
+  companion: { favourable: ['resource'], unfavourable: ['officer', 'wealth'] },
+  output: { favourable: ['wealth'], unfavourable: ['resource'] },
+  wealth: { favourable: ['output', 'officer'], unfavourable: ['companion', 'resource'] },
+  officer: { favourable: ['wealth'], unfavourable: ['output', 'companion'] },
+};
+
+const FOLLOWING_SIDES: Record<ElementRole, Sides> = {
+  resource: { favourable: ['companion'], unfavourable: ['wealth', 'output'] },
+  companion: { favourable: ['resource', 'output'], unfavourable: ['officer', 'wealth'] },
+  output: { favourable: ['wealth'], unfavourable: ['resource', 'officer'] },
+  wealth: { favourable: ['output', 'officer'], unfavourable: ['companion', 'resource'] },
+  officer: { favourable: ['wealth'], unfavourable: ['output', 'companion', 'resource'] },
+};
+
+/** Wealth would feed the very officer that output is holding off. */
+const HOLDING_OFFICER: Sides = { favourable: ['companion'], unfavourable: ['resource', 'officer'] };
+
+function findFault(survey: Survey, strong: boolean): keyof typeof REMEDIES {
+  const share = (role: ElementRole): number => shareOfRole(survey, role);
+  if (!strong) {
+    if (share('wealth') > Math.max(share('officer'), share('output'))) return 'heavy-wealth';
+    return share('officer') >= share('output') ? 'heavy-officer' : 'much-output';
+  }
+  if (share('resource') > share('companion')) return 'much-resource';
+  if (share('officer') >= share('companion')) return 'level-officer';
+  const officerStands =
+    isShown(survey, elementInRole(survey.self, 'officer')) && share('officer') > share('output');
+  return officerStands ? 'light-officer' : 'many-companions';
+}
+
+/** 真神: a remedy can serve if it shows with a root, or stands as a branch with some weight. */
+export function canServe(survey: Survey, element: Element): boolean {
+  if (!isRooted(survey, element)) return false;
+  const isBranch = carriersOf(survey, element).some(({ sign }) => elementOf(sign) === element);
+  return isShown(survey, element) || (isBranch && survey.shares[element] >= TOKEN_SHARE);
+}
+
+/** 顺局: a dominant chart takes its outlet, and following output runs on to wealth. */
+function currentsOf({ role }: Following): Remedies {
+  if (role === 'companion') return ['output', 'companion'];
+  return role === 'output' ? ['wealth', 'output'] : [role];
+}
+
+function sidesOf(role: ElementRole, fault: Fault, following: Following | null): Sides {
+  if (following) return FOLLOWING_SIDES[following.role];
+  return fault === 'level-officer' && role === 'output' ? HOLDING_OFFICER : BALANCING_SIDES[role];
+}
+
+function diagnose(survey: Survey, { following, verdict }: Strength): { fault: Fault; remedies: Remedies } {
+  if (following) return { fault: 'following', remedies: currentsOf(following) };
+  const fault = findFault(survey, verdict === 'strong');
+  return { fault, remedies: REMEDIES[fault] };
+}
+
+/** 体用: find the chart's main fault, then the character present that best mends it. */
+export function chooseUseful(survey: Survey, strength: Strength): UsefulGod {
+  const { fault, remedies } = diagnose(survey, strength);
+  const elementFor = (role: ElementRole): Element => elementInRole(survey.self, role);
+  const wanted = remedies.map(elementFor);
+  const able = wanted.filter((each) => canServe(survey, each));
+  const present = wanted.filter((each) => carriersOf(survey, each).length > 0);
+  const [element = elementFor(remedies[0]), runnerUp = null] = new Set([...able, ...present]);
+  const role = roleOf(survey.self, element);
+  const { favourable, unfavourable } = sidesOf(role, fault, strength.following);
+  const followed = strength.following ? [strength.following.role] : [];
+  const firmness: Closeness = element === wanted[0] ? strength.closeness : 'leaning';
+  return {
+    element,
+    role,
+    fault,
+    carriers: signsOf(carriersOf(survey, element)),
+    closeness: able.length === 0 || strength.closeness === 'close' ? 'close' : firmness,
+    runnerUp,
+    favourable: [...followed, ...favourable].filter((each) => each !== role).map(elementFor),
+    unfavourable: unfavourable.map(elementFor),
+  };
+}
+
+export function stanceOf(useful: UsefulGod, element: Element): Stance {
+  if (element === useful.element) return 'useful';
+  if (useful.favourable.includes(element)) return 'favourable';
+  return useful.unfavourable.includes(element) ? 'unfavourable' : 'idle';
+}

@@ -1,0 +1,3 @@
+import { workedChartSuite } from '../workedCharts';
+
+export default workedChartSuite('strength', 0.8, ({ strength }) => strength.verdict);

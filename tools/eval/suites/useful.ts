@@ -1,0 +1,3 @@
+import { workedChartSuite } from '../workedCharts';
+
+export default workedChartSuite('useful', 0.55, ({ useful }) => useful.element);
