@@ -22,3 +22,17 @@ export const PLAN_RULES = {
 
 export const planAllows = (plan: Plan, feature: PremiumFeature): boolean =>
   PLAN_RULES[plan].features.some((allowed) => allowed === feature);
+
+export const OFFER_IDS = ['monthly', 'yearly'] as const;
+export type OfferId = (typeof OFFER_IDS)[number];
+
+/** A way to subscribe to the premium plan. */
+export interface Offer {
+  id: OfferId;
+  months: number;
+}
+
+export const OFFERS: Record<OfferId, Offer> = {
+  monthly: { id: 'monthly', months: 1 },
+  yearly: { id: 'yearly', months: 12 },
+};

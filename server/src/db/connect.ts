@@ -1,0 +1,42 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { CompiledQuery, Kysely, PostgresDialect, SqliteDialect, SqliteDriver } from 'kysely';
+import type { DatabaseConnection } from 'kysely';
+import pg from 'pg';
+import type { Settings } from '../settings';
+import type { Database } from './tables';
+
+/** Takes the write lock first. A plain BEGIN fails, without waiting, if another process writes in between. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+export function connectSqlite(file: string): Database {
+  const database = new Sqlite(file);
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  // Deleted rows are overwritten, and so cannot be read back out of the file.
+  database.pragma('secure_delete = ON');
+  const dialect = new SqliteDialect({ database });
+  dialect.createDriver = () => new ImmediateDriver({ database });
+  return new Kysely({ dialect });
+}
+
+export function connectPostgres(connectionString: string): Database {
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
+  // Counts and bigint columns arrive as numbers, as they do from SQLite.
+  pool.on('connect', (client) => client.setTypeParser(pg.types.builtins.INT8, Number));
+  // The pool replaces an idle connection that drops; with no listener the drop would end the process.
+  pool.on('error', () => undefined);
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}
+
+export function connectDatabase({ DATABASE_URL, DATA_DIR }: Settings): Database {
+  if (DATABASE_URL) return connectPostgres(DATABASE_URL);
+  mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
+  return connectSqlite(join(DATA_DIR, 'astrology.sqlite'));
+}

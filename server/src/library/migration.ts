@@ -1,0 +1,3 @@
+import type { Migration } from 'kysely';
+
+export const libraryMigration: Migration = { up: () => Promise.resolve() };
