@@ -7,6 +7,8 @@ export const focusSchema = z.discriminatedUnion('kind', [
 ]);
 export type Focus = z.infer<typeof focusSchema>;
 
+export const ATTACHMENT_KINDS = ['quote', 'dates', 'chart', 'reading'] as const;
+
 /** The facts that the device works out for one request, from the focus or from the turn itself. */
 export const attachmentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('quote'), quote: quoteSchema }),

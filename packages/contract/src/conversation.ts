@@ -1,22 +1,22 @@
 import { z } from 'zod';
-import { focusSchema, type Focus } from './attachment';
+import { ATTACHMENT_KINDS, focusSchema, type Focus } from './attachment';
+import { baziChartSchema, personFactsSchema } from './bazi';
 import { quoteSchema } from './library';
-import { idSchema, timestampSchema } from './primitives';
+import { civilDateSchema, idSchema, timestampSchema } from './primitives';
 import { replyDetailsSchema } from './reply';
 import { turnSchema } from './turn';
 
 export const TITLE_LENGTH = 200;
 export const PREVIEW_LENGTH = 200;
-export const CONVERSATION_PEOPLE = 100;
 
 export const conversationSchema = z.object({
   id: idSchema,
   title: z.string().trim().min(1).max(TITLE_LENGTH),
-  /** Set while nothing but small talk has been said: the first real question then names the conversation. */
+  /** Set until the first real question, or the user, names the conversation. */
   hasWorkingTitle: z.boolean().optional(),
   mode: z.enum(['normal', 'multi']),
   /** Whom it has been about. */
-  personIds: z.array(idSchema).max(CONVERSATION_PEOPLE).optional(),
+  personIds: z.array(idSchema).optional(),
   /** The start of the latest message, as plain text. */
   preview: z.string().max(PREVIEW_LENGTH).optional(),
   createdAt: timestampSchema,
@@ -24,10 +24,9 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
-export const messageSchema = z.object({
+const anyMessageSchema = z.object({
   id: idSchema,
   conversationId: idSchema,
-  role: z.enum(['user', 'assistant']),
   text: z.string(),
   /** The people attached, without the user. */
   personIds: z.array(idSchema),
@@ -36,32 +35,39 @@ export const messageSchema = z.object({
   status: z.enum(['sending', 'streaming', 'done', 'failed']),
   createdAt: timestampSchema,
 });
-export type Message = z.infer<typeof messageSchema>;
 
-const questionMessageSchema = messageSchema.extend({
+/** A short record of the facts that went with a question, for the user to look over. */
+const receiptSchema = z.object({
+  today: civilDateSchema,
+  people: z.array(personFactsSchema.extend({ chart: baziChartSchema.pick({ gender: true, pillars: true }) })),
+  attachment: z.enum(ATTACHMENT_KINDS).nullable(),
+});
+export type Receipt = z.infer<typeof receiptSchema>;
+
+export const questionMessageSchema = anyMessageSchema.extend({
   role: z.literal('user'),
   turn: turnSchema,
   focus: focusSchema.nullable(),
+  /** Null once anyone in it has been deleted. */
+  receipt: receiptSchema.nullable(),
 });
 export type QuestionMessage = z.infer<typeof questionMessageSchema>;
 
-const answerMessageSchema = messageSchema.extend({
+export const answerMessageSchema = anyMessageSchema.extend({
   role: z.literal('assistant'),
   /** The language model that wrote it, or null for the built-in writer. */
   model: z.string().nullable(),
   wasStopped: z.boolean(),
+  /** Null when help was offered in place of a reading. */
   details: replyDetailsSchema.nullable(),
 });
 export type AnswerMessage = z.infer<typeof answerMessageSchema>;
 
-/** A question and its one answer. It goes by the question's id, which is why a retry cannot post twice. */
-export const exchangeSchema = z.object({
-  /** Its place in the conversation, counted from 1. */
-  position: z.int(),
-  question: questionMessageSchema,
-  answer: answerMessageSchema,
-});
-export type Exchange = z.infer<typeof exchangeSchema>;
+export const messageSchema = z.discriminatedUnion('role', [questionMessageSchema, answerMessageSchema]);
+export type Message = z.infer<typeof messageSchema>;
+
+/** A question has one answer, under an id that follows from its own: a retry cannot post twice. */
+export const answerIdOf = (questionId: string): string => `${questionId}-a`;
 
 /** What another screen hands to the chat when it opens it. */
 export interface ChatOpening {
