@@ -1,0 +1,2 @@
+export * from './phraseSet';
+export * from './plainWords';

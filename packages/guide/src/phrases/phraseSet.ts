@@ -1,0 +1,41 @@
+import { LANGUAGES, type Bilingual, type Language } from '@astrology/contract/primitives';
+import { hasHan } from '../text';
+import { sourceOfList } from './notation';
+
+const USES: Bilingual<(words: string) => boolean> = { en: (words) => /[a-z]/.test(words), zh: hasHan };
+
+/** Phrases of one meaning, to be looked for in `plainWords`. A language is compiled on first need. */
+export class PhraseSet {
+  private readonly compiled: Partial<Bilingual<RegExp>> = {};
+
+  constructor(private readonly lists: Bilingual) {}
+
+  foundIn(words: string): boolean {
+    return this.patternsFor(words).some((pattern) => words.search(pattern) >= 0);
+  }
+
+  replaceIn(words: string, replacement: string): string {
+    return this.patternsFor(words).reduce((rest, pattern) => rest.replace(pattern, replacement), words);
+  }
+
+  private patternsFor(words: string): RegExp[] {
+    const compile = (language: Language): RegExp =>
+      (this.compiled[language] ??= new RegExp(sourceOfList(this.lists[language], language), 'g'));
+    return LANGUAGES.filter((language) => USES[language](words)).map(compile);
+  }
+}
+
+export type PhraseTable<Key extends string> = Record<Key, PhraseSet>;
+
+/** Joins the two languages' vocabularies, meaning by meaning. */
+export function phraseTable<Key extends string>(
+  en: Record<Key, string>,
+  zh: Record<NoInfer<Key>, string>,
+): PhraseTable<Key> {
+  const sets = (Object.keys(en) as Key[]).map((key) => [key, new PhraseSet({ en: en[key], zh: zh[key] })]);
+  return Object.fromEntries(sets) as PhraseTable<Key>;
+}
+
+/** The first meaning, in the table's order, that the words hold. */
+export const firstMeaning = <Key extends string>(table: PhraseTable<Key>, words: string): Key | null =>
+  (Object.keys(table) as Key[]).find((key) => table[key].foundIn(words)) ?? null;
