@@ -1,0 +1,2 @@
+export * from './flyingStar';
+export * from './mountains';

@@ -1,0 +1,5 @@
+export * from './figure';
+export * from './liuyao';
+export * from './meihua';
+export { KING_WEN, type HexagramName } from './tables';
+export * from './yarrow';

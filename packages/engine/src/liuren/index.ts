@@ -1,0 +1,3 @@
+export * from './board';
+export { lessonsOf, type Lesson } from './lessons';
+export * from './transmissions';

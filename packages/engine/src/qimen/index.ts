@@ -1,0 +1,2 @@
+export * from './board';
+export type { QimenDoor, QimenGod, QimenStar } from './tables';
