@@ -7,8 +7,11 @@ export const ERROR_STATUS = {
   premiumRequired: 402,
   notFound: 404,
   conflict: 409,
+  secondSelf: 409,
   gone: 410,
   tooLarge: 413,
+  missingParent: 422,
+  accountFull: 422,
   rateLimited: 429,
   internal: 500,
   unavailable: 503,
@@ -22,5 +25,7 @@ export const errorBodySchema = z.looseObject({
   message: z.string(),
   /** With `premiumRequired`: what the plan lacks. */
   feature: z.enum(PREMIUM_FEATURES).optional(),
+  /** With `unauthorized`: the device should erase its copy. */
+  accountDeleted: z.boolean().optional(),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;
