@@ -2,8 +2,9 @@ import { BRANCHES, ELEMENTS, HIDDEN_STEMS, pillarOfHour, stemOf, tabulate } from
 import type { Element, NatalPillars, Stem } from '../ganzhi';
 import { judgeInteractions } from './interactions';
 import { findPatterns } from './patterns';
+import { findRoots } from './roots';
 import { readClimate, readSeason } from './season';
-import { findRoots, judgeStrength } from './strength';
+import { judgeStrength } from './strength';
 import { findLeadingGods, findStructure } from './structure';
 import { surveyChart } from './survey';
 import type { ChartAnalysis, HourReading } from './types';

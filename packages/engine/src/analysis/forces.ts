@@ -14,7 +14,7 @@ export interface Force extends PlacedSign {
 }
 
 /** A rooted stem weighs 1. The month leads, and the year stands furthest from the day master. */
-const BRANCH_WEIGHTS: Record<PillarPosition, number> = { year: 1.5, month: 3, day: 2, hour: 2 };
+export const BRANCH_WEIGHTS: Record<PillarPosition, number> = { year: 1.5, month: 3, day: 2, hour: 2 };
 /** How a branch divides among one, two or three stored stems. */
 const STORED_SHARES = [[1], [0.7, 0.3], [0.6, 0.3, 0.1]];
 const STORE_SHARES = [0.5, 0.3, 0.2];

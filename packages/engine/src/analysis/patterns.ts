@@ -9,9 +9,8 @@ import {
   type ElementRole,
 } from '../ganzhi';
 import { forcesOf, signsOf } from './forces';
-import { TOKEN_SHARE } from './strength';
 import { isBlade } from './structure';
-import { isShown, type Survey } from './survey';
+import { TOKEN_SHARE, isShown, type Survey } from './survey';
 import type { ChartAnalysis, PatternKey, TemperamentPattern } from './types';
 import { canServe, stanceOf } from './useful';
 

@@ -1,84 +1,56 @@
-import { HIDDEN_STEMS, elementInRole, elementOf, isBranch, roleOf } from '../ganzhi';
-import type { Element, ElementRole, Sign } from '../ganzhi';
-import { signsOf, sustains, weightOf, type Force } from './forces';
-import { carriersOf, closenessOf, isDayMaster, isRooted, isShown, shareOfRole, type Survey } from './survey';
-import type { Following, Root, Strength } from './types';
+import type { Element, Sign } from '../ganzhi';
+import { findFollowing } from './following';
+import { BRANCH_WEIGHTS, signsOf, sustains, type Force } from './forces';
+import { closenessOf, facesOf, type Survey } from './survey';
+import type { Root, Strength } from './types';
 
-/** Two of the five elements side with the day master, so an even chart gives it 40%. */
-const STRONG_FROM = 40;
-const YIELDS_BELOW = 20;
-const DOMINATES_FROM = 75;
-/** Under this percentage an element is a token presence. */
-export const TOKEN_SHARE = 10;
+const STRONG_FROM = 50;
 
-/** 衰旺: wet earth cannot dam water, and dry earth neither feeds metal nor dims fire. */
-const SLACK_EARTH: Partial<Record<Element, readonly Sign[]>> = {
-  water: ['辰', '丑'],
-  metal: ['未', '戌'],
-  fire: ['未', '戌'],
-};
+/** 衰旺: a light root outweighs one stem, and a heavy root two. */
+const ROOT_WEIGHTS: Record<Root['weight'], number> = { heavy: 3, light: 1.5 };
 
-/** 衰旺: 长生, 禄 and 旺 are heavy roots; the store and the leftover qi are light. */
-export function findRoots(survey: Survey): Root[] {
-  return carriersOf(survey, survey.self).flatMap(({ place, sign, stem, shaken }): Root[] => {
-    if (!isBranch(sign) || elementOf(stem) !== survey.self) return [];
-    const isBirthplace = '寅申巳亥'.includes(sign) && HIDDEN_STEMS[sign][1] === stem;
-    const heavy = elementOf(sign) === survey.self || isBirthplace || sign === '午';
-    return [{ place, branch: sign, weight: heavy ? 'heavy' : 'light', shaken }];
-  });
+/** 衰旺: wet earth cannot dam water, and dry earth does not feed metal. */
+const SLACK_EARTH: Partial<Record<Element, readonly Sign[]>> = { water: ['辰', '丑'], metal: ['未', '戌'] };
+
+interface Pull {
+  toward: number;
+  away: number;
 }
 
-function supportOf({ forces, self }: Survey): number {
-  const felt = forces.map((force) =>
-    force.element === 'earth' && SLACK_EARTH[self]?.includes(force.sign)
-      ? { ...force, weight: force.weight / 2 }
-      : force,
-  );
-  return (100 * weightOf(felt.filter(({ element }) => sustains(element, self)))) / weightOf(felt);
+/** What one character does for the day master and against it. A root in a hostile branch does both. */
+function pullOf(face: Force, self: Element, roots: readonly Root[]): Pull {
+  const slack = SLACK_EARTH[self]?.includes(face.sign) ?? false;
+  const weight = face.shows ? face.weight : BRANCH_WEIGHTS[face.place] / (face.shaken || slack ? 2 : 1);
+  const root = roots.find(({ place }) => !face.shows && place === face.place);
+  const held = root ? ROOT_WEIGHTS[root.weight] / (root.shaken ? 2 : 1) : 0;
+  if (!sustains(face.element, self)) return { toward: held, away: weight };
+  // Help does half as much for a day master with no root to take it up.
+  return {
+    toward: roots.length > 0 ? Math.max(held, root && face.element === self ? 0 : weight) : weight / 2,
+    away: 0,
+  };
 }
 
-/** An element works when it both shows and has a root. */
-function works(survey: Survey, role: ElementRole): boolean {
-  const element = elementInRole(survey.self, role);
-  return isShown(survey, element) && isRooted(survey, element);
-}
-
-/** 从象, 假从: with no root and no working help, the day master follows the strongest current. */
-function findYielding(survey: Survey, roots: readonly Root[], support: number): Following | null {
-  if (support >= YIELDS_BELOW || works(survey, 'resource') || roots.some(({ shaken }) => !shaken))
-    return null;
-  const role = (['output', 'wealth', 'officer'] as const).reduce((best, each) =>
-    shareOfRole(survey, each) > shareOfRole(survey, best) ? each : best,
-  );
-  const helped = survey.forces.some((force) => !isDayMaster(force) && sustains(force.element, survey.self));
-  return { kind: 'yielding', role, genuine: !helped };
-}
-
-/** 从象: companions and resource fill the chart, and no rooted officer opposes them. */
-function findDominant(survey: Survey, support: number): Following | null {
-  if (support < DOMINATES_FROM || works(survey, 'officer') || works(survey, 'wealth')) return null;
-  const role = shareOfRole(survey, 'resource') > shareOfRole(survey, 'companion') ? 'resource' : 'companion';
-  return { kind: 'dominant', role, genuine: shareOfRole(survey, 'officer') === 0 };
-}
-
+/** 衰旺: companions, resource and roots against output, wealth and officer. */
 export function judgeStrength(survey: Survey, roots: readonly Root[]): Strength {
-  const support = supportOf(survey);
-  const following = findYielding(survey, roots, support) ?? findDominant(survey, support);
-  const faces = survey.forces.filter(
-    (force) => !isDayMaster(force) && force.element === elementOf(force.sign),
-  );
+  const faces = facesOf(survey);
+  const pulls = faces.map((face) => pullOf(face, survey.self, roots));
+  const total = (side: keyof Pull): number => pulls.reduce((sum, pull) => sum + pull[side], 0);
+  const support = Math.round((100 * total('toward')) / (total('toward') + total('away')));
+  const following = findFollowing(survey, roots, support);
   const helps = ({ element }: Force): boolean => sustains(element, survey.self);
   const evidence = {
     following,
-    support: Math.round(support),
+    support,
     helpers: signsOf(faces.filter(helps)),
-    drains: signsOf(faces.filter((force) => !helps(force))),
+    drains: signsOf(faces.filter((face) => !helps(face))),
   };
   if (following)
     return { ...evidence, verdict: 'follow', closeness: following.genuine ? 'clear' : 'leaning' };
   return {
     ...evidence,
     verdict: support >= STRONG_FROM ? 'strong' : 'weak',
-    closeness: closenessOf(support - STRONG_FROM, 4),
+    // A missing hour leaves twice the room for doubt.
+    closeness: closenessOf(support - STRONG_FROM, survey.pillars.hour ? 5 : 10),
   };
 }

@@ -4,6 +4,9 @@ import type { Branch, Element, ElementRole, NatalPillars, Stem } from '../ganzhi
 import { forcesOf, weighForces, weightOf, type Force } from './forces';
 import type { Closeness } from './types';
 
+/** Under this percentage an element is a token presence. */
+export const TOKEN_SHARE = 10;
+
 /** The measurements that every step of a reading draws on. */
 export interface Survey {
   pillars: NatalPillars;
@@ -33,6 +36,13 @@ export function surveyChart(pillars: NatalPillars): Survey {
 
 export const isDayMaster = ({ place, shows }: Force): boolean => shows && place === 'day';
 
+/** The seven characters round the day master, each branch by its main qi. */
+export const facesOf = ({ forces }: Survey): Force[] =>
+  forces.filter(
+    (force) =>
+      !isDayMaster(force) && [force.sign, force.stem].every((sign) => elementOf(sign) === force.element),
+  );
+
 export const shareOfRole = ({ shares, self }: Survey, role: ElementRole): number =>
   shares[elementInRole(self, role)];
 
@@ -43,8 +53,11 @@ export const carriersOf = ({ forces }: Survey, element: Element): Force[] =>
 export const isShown = (survey: Survey, element: Element): boolean =>
   carriersOf(survey, element).some(({ shows }) => shows);
 
+/** Earth only lodges in 寅 and 申; it cannot stand on them. */
+const lodges = ({ element, sign }: Force): boolean => element === 'earth' && (sign === '寅' || sign === '申');
+
 export const isRooted = (survey: Survey, element: Element): boolean =>
-  carriersOf(survey, element).some(({ shows, shaken }) => !shows && !shaken);
+  carriersOf(survey, element).some((force) => !force.shows && !force.shaken && !lodges(force));
 
 /** A margin under one step is close, and under two is leaning. */
 export function closenessOf(margin: number, step: number): Closeness {

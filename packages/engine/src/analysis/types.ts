@@ -27,7 +27,7 @@ export interface Root {
   place: PillarPosition;
   branch: Branch;
   weight: 'heavy' | 'light';
-  /** A neighbour's clash has loosened it. */
+  /** A clash has loosened it, or a frame has turned it away. */
   shaken: boolean;
 }
 

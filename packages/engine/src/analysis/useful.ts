@@ -1,7 +1,6 @@
 import { elementInRole, elementOf, roleOf, type Element, type ElementRole } from '../ganzhi';
-import { signsOf } from './forces';
-import { TOKEN_SHARE } from './strength';
-import { carriersOf, isRooted, isShown, shareOfRole, type Survey } from './survey';
+import { signsOf, sustains } from './forces';
+import { TOKEN_SHARE, carriersOf, facesOf, isRooted, isShown, shareOfRole, type Survey } from './survey';
 import type { Closeness, Fault, Following, Stance, Strength, UsefulGod } from './types';
 
 type Remedies = readonly [ElementRole, ...ElementRole[]];
@@ -10,8 +9,8 @@ type Sides = Record<'favourable' | 'unfavourable', readonly ElementRole[]>;
 /** 体用: what mends each fault, the best first. */
 const REMEDIES: Record<Exclude<Fault, 'following'>, Remedies> = {
   'much-resource': ['wealth', 'output', 'officer'],
-  'many-companions': ['output', 'officer', 'wealth'],
-  'light-officer': ['wealth', 'officer', 'output'],
+  'many-companions': ['officer', 'wealth', 'output'],
+  'light-officer': ['wealth', 'officer'],
   'level-officer': ['output', 'resource'],
   'heavy-officer': ['resource', 'companion'],
   'much-output': ['resource', 'companion'],
@@ -37,6 +36,23 @@ const FOLLOWING_SIDES: Record<ElementRole, Sides> = {
 /** Wealth would feed the very officer that output is holding off. */
 const HOLDING_OFFICER: Sides = { favourable: ['companion'], unfavourable: ['resource', 'officer'] };
 
+/** 真神: a remedy can serve if it shows with a root or a seat that feeds it, or stands unharmed as a branch. */
+export function canServe(survey: Survey, element: Element): boolean {
+  const branches = facesOf(survey).filter(({ shows, shaken }) => !shows && !shaken);
+  const stems = carriersOf(survey, element).filter(({ shows }) => shows);
+  if (roleOf(survey.self, element) === 'officer') {
+    // An officer governs only from the stems or the month, and not under a greater output.
+    const inOffice = stems.length > 0 || elementOf(survey.month) === element;
+    if (!inOffice || shareOfRole(survey, 'output') > survey.shares[element] + shareOfRole(survey, 'wealth'))
+      return false;
+  }
+  if (stems.length === 0) return branches.some((branch) => branch.element === element);
+  const isFed = stems.some(({ place }) =>
+    branches.some((seat) => seat.place === place && sustains(seat.element, element)),
+  );
+  return isFed || isRooted(survey, element);
+}
+
 function findFault(survey: Survey, strong: boolean): keyof typeof REMEDIES {
   const share = (role: ElementRole): number => shareOfRole(survey, role);
   if (!strong) {
@@ -45,16 +61,11 @@ function findFault(survey: Survey, strong: boolean): keyof typeof REMEDIES {
   }
   if (share('resource') > share('companion')) return 'much-resource';
   if (share('officer') >= share('companion')) return 'level-officer';
-  const officerStands =
-    isShown(survey, elementInRole(survey.self, 'officer')) && share('officer') > share('output');
-  return officerStands ? 'light-officer' : 'many-companions';
-}
-
-/** 真神: a remedy can serve if it shows with a root, or stands as a branch with some weight. */
-export function canServe(survey: Survey, element: Element): boolean {
-  if (!isRooted(survey, element)) return false;
-  const isBranch = carriersOf(survey, element).some(({ sign }) => elementOf(sign) === element);
-  return isShown(survey, element) || (isBranch && survey.shares[element] >= TOKEN_SHARE);
+  const officer = elementInRole(survey.self, 'officer');
+  const wantsFeeding = isShown(survey, officer) && !canServe(survey, officer);
+  return wantsFeeding && canServe(survey, elementInRole(survey.self, 'wealth'))
+    ? 'light-officer'
+    : 'many-companions';
 }
 
 /** 顺局: a dominant chart takes its outlet, and following output runs on to wealth. */
@@ -79,8 +90,12 @@ export function chooseUseful(survey: Survey, strength: Strength): UsefulGod {
   const { fault, remedies } = diagnose(survey, strength);
   const elementFor = (role: ElementRole): Element => elementInRole(survey.self, role);
   const wanted = remedies.map(elementFor);
-  const able = wanted.filter((each) => canServe(survey, each));
-  const present = wanted.filter((each) => carriersOf(survey, each).length > 0);
+  // Output in full flow feeds even a stored wealth.
+  const able =
+    strength.following?.role === 'output' ? wanted : wanted.filter((each) => canServe(survey, each));
+  const present = wanted
+    .filter((each) => carriersOf(survey, each).length > 0)
+    .sort((a, b) => survey.shares[b] - survey.shares[a]);
   const [element = elementFor(remedies[0]), runnerUp = null] = new Set([...able, ...present]);
   const role = roleOf(survey.self, element);
   const { favourable, unfavourable } = sidesOf(role, fault, strength.following);
