@@ -1,0 +1,5 @@
+export * from './birthdays';
+export * from './cycles';
+export * from './day';
+export * from './festivals';
+export { SPIRITS, type Spirit } from './spirits';

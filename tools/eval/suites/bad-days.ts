@@ -1,0 +1,3 @@
+import { labelledDaySuite } from '../labelledDays';
+
+export default labelledDaySuite('bad', 0.99);

@@ -1,0 +1,3 @@
+import { labelledDaySuite } from '../labelledDays';
+
+export default labelledDaySuite('good', 0.6);
