@@ -13,8 +13,9 @@ function standardOffsets(name: string): number[][] {
   let keptSummerTime = false;
   offsets.forEach((west, period) => {
     const since = untils[period - 1] ?? Math.min(TABLE_START, (untils[0] ?? 0) - 2 * DAY_MS);
+    const middle = (since + Math.min(untils[period] ?? Infinity, since + 1000 * DAY_MS)) / 2;
     // Ireland and Morocco count their winter as negative summer time.
-    const summer = Math.max(0, (zone.getOffsets(since + DAY_MS)[1] ?? 0) / 60);
+    const summer = Math.max(0, (zone.getOffsets(middle)[1] ?? 0) / 60);
     keptSummerTime ||= summer > 0;
     const standard = 0 - west - summer;
     if (changes.at(-1)?.[1] !== standard) changes.push([since / MINUTE_MS, standard]);
