@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { globSync } from 'tinyglobby';
 import { EXPO_ENV, run } from './commands';
@@ -21,6 +22,8 @@ function buildWeb(): void {
 
   console.log('Building the app for the web. The first time takes about a minute.');
   run('npx expo export --platform web --output-dir ../dist/web', { cwd: 'app', env: EXPO_ENV });
+  for (const file of globSync('dist/web/**/*.{js,html,ttf}'))
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
   writeFileSync(WEB_STAMP, sources);
 }
 

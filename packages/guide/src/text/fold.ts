@@ -21,3 +21,6 @@ export function evenText(text: string): string {
 
 /** The form in which typed text is compared and searched. */
 export const foldText = (text: string): string => evenText(text).toLowerCase().replace(/\s+/g, ' ').trim();
+
+/** Letters and digits alone, so that "Xi'an", "xi an" and "XIAN" are one name. */
+export const searchKey = (text: string): string => foldText(text).replace(/[^\p{L}\p{N}]/gu, '');
