@@ -7,6 +7,8 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fast
 import { sql } from 'kysely';
 import { accountRoutes } from './account/routes';
 import { guardRoutes } from './auth/guard';
+import { signInPageRoutes } from './auth/page/routes';
+import { sessionRoutes } from './auth/routes';
 import { billingRoutes } from './billing/routes';
 import { chatRoutes } from './chat/routes';
 import { ApiError, sendError } from './http/errors';
@@ -44,6 +46,8 @@ const api: FastifyPluginAsync<FeatureOptions> = async (app, options) => {
   });
   app.get('/openapi.json', { config: { public: true } }, () => app.swagger());
 
+  await app.register(signInPageRoutes, options);
+  await app.register(sessionRoutes, options);
   await app.register(accountRoutes, options);
   await app.register(billingRoutes, options);
   await app.register(recordRoutes, options);

@@ -38,7 +38,10 @@ export async function readUser(
   return { ...user, ...quotaAt(user, now(), timeZone), displayName };
 }
 
-/** Hides the account and ends its sign-ins at once. The upkeep job removes its rows later. */
+/**
+ * Hides the account at once; the upkeep job removes its rows later.
+ * Until then its tokens open nothing, and only tell each device to erase its copy.
+ */
 export async function deleteAccount({ db, now }: ServerContext, userId: string): Promise<void> {
   const deletedAt = now().toISOString();
   await db.transaction().execute(async (transaction) => {
@@ -53,7 +56,5 @@ export async function deleteAccount({ db, now }: ServerContext, userId: string):
       .set({ deletedAt, credentialId: null, ...FREE_ENTITLEMENT })
       .where('id', '=', userId)
       .execute();
-    await transaction.deleteFrom('tokens').where('ownerId', '=', userId).execute();
-    await transaction.deleteFrom('authorizationCodes').where('ownerId', '=', userId).execute();
   });
 }

@@ -61,14 +61,14 @@ export async function bearerOf(
   const found = await context.db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.ownerId')
-    .select(['id', 'plan', 'sessionId', 'replaces', 'expiresAt'])
+    .select(['id', 'plan', 'sessionId', 'replaces', 'expiresAt', 'deletedAt'])
     .where(TOKEN_COLUMNS[kind].hash, '=', digest(token))
     .where(TOKEN_COLUMNS[kind].expiry, '>', now)
-    .where('deletedAt', 'is', null)
     .executeTakeFirst();
   if (!found || found.expiresAt <= now) throw new ApiError('unauthorized', 'Sign in to continue');
 
-  const { replaces, expiresAt, ...bearer } = found;
+  const { replaces, expiresAt, deletedAt, ...bearer } = found;
+  if (deletedAt) throw new ApiError('unauthorized', 'This account was deleted', { accountDeleted: true });
   if (replaces) await retire(context, bearer.id, replaces);
   return bearer;
 }
