@@ -1,18 +1,32 @@
+import type { AxiosInstance } from 'axios';
 import { createContext, use, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { asGuest, createApi } from '../helpers/http/api';
+import { backendUrl } from '../services/device/backendUrl';
+import { ConnectionStore } from './ConnectionStore';
 import { NoticeStore } from './NoticeStore';
 import { PreferenceStore } from './PreferenceStore';
+import { SessionStore } from './SessionStore';
 
 export interface AppStores {
+  /** For public routes: it sends no token. */
+  api: AxiosInstance;
+  connection: ConnectionStore;
   notices: NoticeStore;
   preferences: PreferenceStore;
+  session: SessionStore;
 }
 
 const StoresContext = createContext<AppStores | null>(null);
 
 function startStores(): AppStores {
+  const baseUrl = backendUrl();
+  const api = createApi({ baseUrl, authorize: asGuest });
+  const connection = new ConnectionStore(baseUrl);
   const preferences = new PreferenceStore();
+  const session = new SessionStore({ baseUrl, api, connection });
   void preferences.load();
-  return { notices: new NoticeStore(), preferences };
+  void session.resume();
+  return { api, connection, notices: new NoticeStore(), preferences, session };
 }
 
 export function AppStoresProvider({ children }: PropsWithChildren): ReactElement {

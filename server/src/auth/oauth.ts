@@ -16,7 +16,8 @@ function oauthServer({ db, now }: ServerContext, redirectUris: string[]): OAuth2
   const model: OAuth2Server.AuthorizationCodeModel = {
     getClient: (id) => Promise.resolve(id === client.id && client),
     getAccessToken: () => Promise.resolve(null),
-    saveToken: (token, _client, user) => Promise.resolve({ ...token, client, user }),
+    saveToken: (token, _client, user) =>
+      Promise.resolve({ accessToken: String(token.accessToken), client, user }),
 
     async saveAuthorizationCode(code, _client, user) {
       const { authorizationCode, redirectUri, codeChallenge = '' } = code;

@@ -1,1 +1,117 @@
-export const account = {};
+export const account = {
+  disclaimer:
+    'For cultural learning and self-reflection. Readings describe a tradition, not facts about your future, and are never medical, legal or financial advice.',
+  credits:
+    'Places: GeoNames (CC BY 4.0) and the Countries States Cities Database (ODbL). Time zones: the IANA database. Calendar tables: made with tyme4ts. Typeface: Noto Serif SC (SIL Open Font License). Icons: Feather.',
+  welcome: {
+    tagline: 'Know yourself, your people and your timing.',
+    guide: { title: 'A guide that knows your family', detail: 'Ask in your own words, and see why' },
+    charts: { title: 'Eight chart systems', detail: 'BaZi, Zi Wei and more, in true solar time' },
+    almanac: { title: 'Good dates and the classics', detail: 'The lunar calendar and a library to read' },
+    browse: 'Browse as a guest',
+  },
+  signIn: {
+    title: 'Sign in',
+    action: 'Sign in or create account',
+    needed: 'This needs an account',
+    why: 'Your charts, family and conversations are kept in your account. Guests can browse the calendar and the library catalogue.',
+    blocked:
+      'The sign-in page could not be used. In a browser, allow pop-ups and open the app over HTTPS or on localhost, then try again.',
+  },
+  signedOut: {
+    expired: 'Your sign-in has ended. Sign in again to continue: any unsent changes are kept.',
+    deleted: 'Your account was deleted.',
+    unreadable: 'The data saved on this device could not be opened. Restart the app, or sign in again.',
+    notCleared: 'Some data could not be removed from this device. Clear the app’s storage to remove it.',
+  },
+  firstPull: 'Opening your account',
+  failure: {
+    slow: 'This is taking too long.',
+    signedOut: 'Sign in again to continue.',
+    premium: 'This is part of Premium.',
+    refused: 'That did not work. Please try again.',
+    server: 'The server had a problem. Try again in a moment.',
+    rateLimited: 'Too many requests. Wait a minute, then try again.',
+    tooLarge: 'That is too large to send.',
+    accountFull: 'Your account is full. Delete something you no longer need.',
+  },
+  offers: { monthly: 'Monthly', yearly: 'Yearly' },
+  paywall: {
+    headline: 'Go deeper',
+    pitch: 'Charts, the calendar and the library are always free. Subscribing adds the rest.',
+    plans: 'Plan',
+    noPayment: 'No payment is taken in this version.',
+    purchase: 'Start Premium',
+    restore: 'Restore purchase',
+    active: 'Premium is active.',
+    nothingToRestore: 'This account has no subscription to restore.',
+  },
+  features: {
+    unlimitedChat: {
+      title: 'Unlimited messages to the guide',
+      reason: 'You have used today’s {{messages}} free messages. They come back at midnight.',
+    },
+    multiSystem: {
+      title: 'One question read by five systems',
+      reason: 'Multi-system readings need a subscription.',
+    },
+    compatibility: {
+      title: 'Compatibility in eight dimensions',
+      reason: 'Comparing two people needs a subscription.',
+    },
+    rectification: {
+      title: 'A birth hour estimated from life events',
+      reason: 'Birth-time rectification needs a subscription.',
+    },
+    longDateRange: {
+      title: 'Date searches of up to {{premiumDays}} days',
+      reason: 'The free plan searches {{freeDays}} days at a time.',
+    },
+    libraryAsk: {
+      title: 'Questions about any classical passage',
+      reason: 'Asking the guide from the library needs a subscription.',
+    },
+  },
+  subscription: {
+    free: 'Free plan',
+    left: 'Messages left today: {{left}}',
+    premium: 'Premium · {{offer}}',
+    renews: 'Renews on {{date}}',
+    endTitle: 'End your subscription?',
+    endBody: 'You return to the free plan at once. Everything you have saved stays.',
+    end: 'End subscription',
+  },
+  settings: {
+    title: 'Settings',
+    account: 'Account',
+    since: 'Joined {{date}}',
+    language: 'Language',
+    theme: 'Appearance',
+    data: 'Your data',
+    memory: 'The guide’s memory',
+    memoryDetail: 'See or remove what it remembers',
+    export: 'Export everything',
+    exportDetail: 'All your records in one JSON file',
+    disclaimer: 'Disclaimer',
+    credits: 'Credits',
+  },
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  signOut: {
+    title: 'Sign out',
+    body: 'Your records stay in your account. Unless you clear it, an encrypted copy also stays on this device.',
+    erase: 'Clear this device’s copy',
+    eraseHint: 'Best on a shared or borrowed device',
+    confirmErase: 'Clear and sign out',
+    unsentKept_one: '1 change has not been sent yet. It will be sent when you next sign in here.',
+    unsentKept_other:
+      '{{count}} changes have not been sent yet. They will be sent when you next sign in here.',
+    unsentLost_one: '1 change has not been sent yet, and will be lost.',
+    unsentLost_other: '{{count}} changes have not been sent yet, and will be lost.',
+  },
+  deletion: {
+    title: 'Delete account',
+    body: 'Your people, charts, notes and conversations are hidden at once and erased within 30 days. Every device is signed out. This cannot be undone, so export first if you want a copy.',
+    prompt: 'Type {{word}} to confirm',
+    confirm: 'Delete my account',
+  },
+};

@@ -1,3 +1,105 @@
 import type { account as english } from '../en/account';
 
-export const account: typeof english = {};
+const unsentKept = '有 {{count}} 项修改尚未同步，下次在本机登录后会自动上传。';
+const unsentLost = '有 {{count}} 项修改尚未同步，清除后将无法找回。';
+
+export const account: typeof english = {
+  disclaimer:
+    '本应用仅供文化学习与自我省思。解读出自传统说法，并非对未来的断定，也不构成医疗、法律或财务建议。',
+  credits:
+    '地点数据：GeoNames（CC BY 4.0）、Countries States Cities Database（ODbL）。时区：IANA 时区数据库。历法表：由 tyme4ts 生成。字体：Noto Serif SC（SIL 开源字体许可）。图标：Feather。',
+  welcome: {
+    tagline: '知己，知人，知时。',
+    guide: { title: '懂你，也懂你的家人', detail: '有话直接问，句句有依据' },
+    charts: { title: '八种术数排盘', detail: '八字、紫微、奇门等，均按真太阳时' },
+    almanac: { title: '择吉日，读经典', detail: '农历节气与古籍书库' },
+    browse: '先随便看看',
+  },
+  signIn: {
+    title: '登录',
+    action: '登录或注册',
+    needed: '登录后即可使用',
+    why: '命盘、家人档案和对话都保存在你的账号里。未登录时可以浏览日历和书库目录。',
+    blocked: '无法使用登录页面。如在浏览器中，请允许弹出窗口，并通过 HTTPS 或 localhost 打开后重试。',
+  },
+  signedOut: {
+    expired: '登录已失效，请重新登录。尚未同步的修改仍会保留。',
+    deleted: '账号已注销。',
+    unreadable: '无法读取本机数据，请重启应用或重新登录。',
+    notCleared: '部分本机数据未能清除，请在系统设置中清除本应用的存储。',
+  },
+  firstPull: '正在读取你的账号',
+  failure: {
+    slow: '等待时间过长。',
+    signedOut: '请重新登录后继续。',
+    premium: '这是会员功能。',
+    refused: '操作未成功，请重试。',
+    server: '服务器出了点问题，请稍后再试。',
+    rateLimited: '操作太频繁，请一分钟后再试。',
+    tooLarge: '内容过大，无法发送。',
+    accountFull: '账号空间已满，请删除一些不再需要的内容。',
+  },
+  offers: { monthly: '按月', yearly: '按年' },
+  paywall: {
+    headline: '看得更深一层',
+    pitch: '排盘、日历和书库始终免费，开通后可使用其余全部功能。',
+    plans: '订阅方案',
+    noPayment: '当前版本不会收取任何费用。',
+    purchase: '开通会员',
+    restore: '恢复购买',
+    active: '会员已生效。',
+    nothingToRestore: '这个账号没有可恢复的订阅。',
+  },
+  features: {
+    unlimitedChat: { title: '对话不限次数', reason: '今天的 {{messages}} 条免费消息已用完，零点后恢复。' },
+    multiSystem: { title: '一个问题，五术合参', reason: '多术合参需要开通会员。' },
+    compatibility: { title: '八个维度看两人相处', reason: '两人合盘需要开通会员。' },
+    rectification: { title: '凭人生大事推算出生时辰', reason: '校正出生时辰需要开通会员。' },
+    longDateRange: {
+      title: '择日范围最长 {{premiumDays}} 天',
+      reason: '免费版每次可在 {{freeDays}} 天内择日。',
+    },
+    libraryAsk: { title: '古籍原文，随选随问', reason: '在书库中提问需要开通会员。' },
+  },
+  subscription: {
+    free: '免费版',
+    left: '今天还可发送 {{left}} 条消息',
+    premium: '会员 · {{offer}}',
+    renews: '{{date}}续期',
+    endTitle: '要结束订阅吗？',
+    endBody: '将立即恢复为免费版，已保存的内容不受影响。',
+    end: '结束订阅',
+  },
+  settings: {
+    title: '设置',
+    account: '账号',
+    since: '{{date}}加入',
+    language: '语言',
+    theme: '外观',
+    data: '我的数据',
+    memory: '向导的记忆',
+    memoryDetail: '查看或删除向导记住的事',
+    export: '导出全部数据',
+    exportDetail: '所有记录存为一个 JSON 文件',
+    disclaimer: '免责声明',
+    credits: '资料来源',
+  },
+  themes: { system: '跟随系统', light: '浅色', dark: '深色' },
+  signOut: {
+    title: '退出登录',
+    body: '记录仍保存在你的账号里。若不清除，本机也会保留一份加密副本。',
+    erase: '清除本机副本',
+    eraseHint: '使用公用或他人设备时建议勾选',
+    confirmErase: '清除并退出',
+    unsentKept_one: unsentKept,
+    unsentKept_other: unsentKept,
+    unsentLost_one: unsentLost,
+    unsentLost_other: unsentLost,
+  },
+  deletion: {
+    title: '注销账号',
+    body: '档案、命盘、笔记和对话会立即隐藏，并在 30 天内彻底删除，所有设备都将退出登录。此操作无法撤销，如需留存请先导出。',
+    prompt: '输入 {{word}} 以确认',
+    confirm: '确认注销',
+  },
+};

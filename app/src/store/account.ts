@@ -1,0 +1,66 @@
+import type { User } from '@astrology/contract/account';
+import type { AxiosInstance } from 'axios';
+import { untracked } from 'mobx';
+import { createApi, type Backend } from '../helpers/http/api';
+import { createStream, type PostStream } from '../helpers/http/stream';
+import { localBilling } from '../services/billing/localBilling';
+import { openAccountData } from './accountData';
+import { PlanStore } from './PlanStore';
+
+type AreaStore = object & { dispose?: () => void };
+
+/** Everything that belongs to the signed-in user. It is dropped whole at sign-out. */
+export interface Account extends Omit<Awaited<ReturnType<typeof openAccountData>>, 'close'> {
+  userId: string;
+  api: AxiosInstance;
+  stream: PostStream;
+  connection: { isOnline: boolean };
+  plan: PlanStore;
+  close: () => Promise<void>;
+}
+
+export type StoreOf<Store> = (account: Account) => Store;
+
+const areaStores = new WeakMap<Account, Map<StoreOf<object>, AreaStore>>();
+
+/** Makes an area's store on first use, once per account. Its `dispose`, if any, runs at sign-out. */
+export function perAccount<Store extends object>(make: StoreOf<Store>): StoreOf<Store> {
+  return (account) => {
+    const stores = areaStores.get(account) ?? new Map<StoreOf<object>, AreaStore>();
+    areaStores.set(account, stores);
+    if (!stores.has(make))
+      stores.set(
+        make,
+        untracked(() => make(account)),
+      );
+    return stores.get(make) as Store;
+  };
+}
+
+export async function openAccount(
+  user: User,
+  backend: Backend,
+  connection: Account['connection'],
+): Promise<Account> {
+  const basics = { userId: user.id, api: createApi(backend), connection };
+  const data = await openAccountData(basics);
+  const plan = new PlanStore(user, {
+    ...basics,
+    cache: data.cache,
+    billing: localBilling(basics.api, data.cache),
+  });
+  await plan.start();
+
+  const account: Account = {
+    ...basics,
+    ...data,
+    plan,
+    stream: createStream(backend),
+    async close() {
+      plan.dispose();
+      areaStores.get(account)?.forEach((store) => store.dispose?.());
+      await data.close();
+    },
+  };
+  return account;
+}
