@@ -38,6 +38,8 @@ export interface Link<Field = string> {
   to: CollectionName;
   /** What deleting the other record does to this one. */
   onDelete: 'remove' | 'unlink';
+  /** A field of facts about the other record, set to null when it is unlinked. */
+  forgets?: string;
 }
 
 export interface Collection<Field = string> {
@@ -86,14 +88,19 @@ export const COLLECTIONS: Record<CollectionName, Collection> = {
     links: [removedWith('people', 'personId'), removedWith('people', 'otherPersonIds')],
   },
   highlights: { path: '/highlights', writer: 'device', limit: 50_000, links: [] },
-  conversations: { path: '/conversations', writer: 'device', limit: 20_000, links: [] },
+  conversations: {
+    path: '/conversations',
+    writer: 'device',
+    limit: 5000,
+    links: [unlinkedFrom('people', 'personIds')],
+  },
   messages: {
     path: '/messages',
     writer: 'server',
     limit: 500_000,
     links: [
       removedWith('conversations', 'conversationId'),
-      unlinkedFrom('people', 'personIds'),
+      { ...unlinkedFrom('people', 'personIds'), forgets: 'receipt' },
       unlinkedFrom('charts', 'chartIds'),
     ],
     parent: 'conversationId',

@@ -15,8 +15,8 @@ import type { Vault } from './Vault';
 
 const PROGRESS_PATH = 'progress';
 const progressSchema = z
-  .object({ cursor: z.number(), hasPulled: z.boolean() })
-  .catch({ cursor: 0, hasPulled: false });
+  .object({ cursor: z.number(), hasPulled: z.boolean(), isWhole: z.boolean() })
+  .catch({ cursor: 0, hasPulled: false, isWhole: false });
 type Progress = z.infer<typeof progressSchema>;
 
 export interface Versioned<Kept = AnyRecord> {
@@ -81,9 +81,13 @@ export class RecordPages {
       await Promise.allSettled(writes);
       await Promise.all(writes);
       const wasRewound = this.progress.cursor !== pulledFrom;
-      const isNews = cursor !== pulledFrom || !this.progress.hasPulled;
+      const isNews = cursor !== pulledFrom || !this.progress.isWhole;
       if (isNews && !wasRewound)
-        await this.saveProgress({ cursor, hasPulled: this.progress.hasPulled || !hasMore });
+        await this.saveProgress({
+          cursor,
+          hasPulled: this.progress.hasPulled || !hasMore,
+          isWhole: !hasMore,
+        });
     });
   }
 
@@ -125,7 +129,7 @@ export class RecordPages {
 
   /** Makes the next pull fetch everything, which brings back whatever was damaged. */
   private rewind(): Promise<void> {
-    return this.saveProgress({ ...this.progress, cursor: 0 });
+    return this.saveProgress({ ...this.progress, cursor: 0, isWhole: false });
   }
 
   private async saveProgress(progress: Progress): Promise<void> {

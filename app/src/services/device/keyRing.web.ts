@@ -12,7 +12,10 @@ export const keyRing: KeyRing = {
   },
 
   async create(userId) {
-    let key = await crypto.subtle.generateKey({ name: 'AES-GCM', length: 256 }, false, ['encrypt', 'decrypt']);
+    let key = await crypto.subtle.generateKey({ name: 'AES-GCM', length: 256 }, false, [
+      'encrypt',
+      'decrypt',
+    ]);
     // Another tab may have stored its key first.
     await update<CryptoKey>(userId, (stored) => (key = stored ?? key), keys);
     return webCipher(key);

@@ -72,7 +72,14 @@ export class Outbox {
       const { before, baseVersion } = replaced[0] ?? draft;
       const writeId = this.newId();
       const position = (this.writes.at(-1)?.position ?? 0) + 1;
-      const write = { ...draft, before, baseVersion, writeId, position, copyId: earlier[0]?.copyId ?? writeId };
+      const write = {
+        ...draft,
+        before,
+        baseVersion,
+        writeId,
+        position,
+        copyId: earlier[0]?.copyId ?? writeId,
+      };
       await storeWrite(this.vault, write);
       runInAction(() => this.states.set(write, 'waiting'));
       await this.drop(replaced);

@@ -107,7 +107,9 @@ export class RecordShelf<Name extends CollectionName> {
   /** A chart's schema needs its payload, so a chart is validated when it is read whole. */
   private listed(record: AnyRecord): Listed<Name> | undefined {
     const { collection } = this.address;
-    const listed = hasPayload(collection) ? withoutPayload(record) : schemaOf(collection).safeParse(record).data;
+    const listed = hasPayload(collection)
+      ? withoutPayload(record)
+      : schemaOf(collection).safeParse(record).data;
     return listed as Listed<Name> | undefined;
   }
 

@@ -23,6 +23,8 @@ export class Synchronizer {
   /** Whether this device has ever held the whole account. */
   hasPulled: boolean;
   isStorageFull = false;
+  /** Whether the latest failure was a count limit. */
+  isAccountFull = false;
   private readonly sending = new Mutex();
   private readonly pulling = new Mutex();
 
@@ -31,6 +33,7 @@ export class Synchronizer {
     makeObservable(this, {
       hasPulled: observable,
       isStorageFull: observable,
+      isAccountFull: observable,
       unsentCount: computed,
       failedCount: computed,
     });
@@ -43,6 +46,11 @@ export class Synchronizer {
 
   get failedCount(): number {
     return [...this.parts.outbox.statuses.values()].filter((status) => status === 'failed').length;
+  }
+
+  /** False while part of the account is known to be missing here: not pulled yet, not stored, or damaged. */
+  get holdsEverything(): boolean {
+    return this.parts.pages.progress.isWhole && !this.isStorageFull;
   }
 
   async run(): Promise<void> {
@@ -71,8 +79,9 @@ export class Synchronizer {
       outbox.mark(write, 'sent');
       return true;
     } catch (error) {
-      const { kind, status = 0 } = error instanceof RequestFailure ? error : {};
+      const { kind, code, status = 0 } = error instanceof RequestFailure ? error : {};
       if (kind === 'signedOut') throw error;
+      runInAction(() => (this.isAccountFull = code === 'accountFull'));
       const isRefused = REFUSALS.includes(status);
       const keepsFailing = outbox.stateOf(write) === 'failed' && (status === 500 || status === 409);
       outbox.mark(write, isRefused ? 'refused' : 'failed');

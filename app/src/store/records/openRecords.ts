@@ -27,7 +27,13 @@ interface Surroundings {
 }
 
 /** Puts the sync core together. Nothing under it imports React Native, so tests and benchmarks run it in Node. */
-export async function openRecords({ userId, api, storage, newId, onWork }: Surroundings): Promise<AccountData> {
+export async function openRecords({
+  userId,
+  api,
+  storage,
+  newId,
+  onWork,
+}: Surroundings): Promise<AccountData> {
   const vault = await Vault.open(storage, userId);
   const [pages, writes] = await Promise.all([RecordPages.open(vault), readWrites(vault)]);
   const outbox = new Outbox(vault, newId, writes);
