@@ -1,0 +1,131 @@
+import { castBazi } from '@astrology/engine/bazi';
+import { schemaOf, type CollectionName, type RecordOf } from '../src/records';
+
+const AT = '2027-01-05T09:00:00.000Z';
+
+const person: RecordOf<'people'> = {
+  id: 'person',
+  isSelf: false,
+  name: '林美',
+  aliases: ['Mum'],
+  relationship: 'mother',
+  gender: 'female',
+  birthDate: '1962-03-08',
+  birthTime: '07:30',
+  timeSource: 'known',
+  clockRule: 'zone',
+  placeName: 'Hangzhou',
+  latitude: 30.29,
+  longitude: 120.16,
+  tzName: 'Asia/Shanghai',
+  updatedAt: AT,
+};
+const payload = castBazi(person);
+
+/** One record of every collection, linked to one another. Parents come before their children. */
+const SAMPLES: { [Name in CollectionName]: RecordOf<Name> } = {
+  people: person,
+  charts: {
+    id: 'chart',
+    personId: 'person',
+    system: 'bazi',
+    title: '林美 · BaZi',
+    question: null,
+    castAt: AT,
+    solarTime: '1962-03-08T07:19:00',
+    offsetMinutes: -11,
+    summerMinutes: 0,
+    payload,
+  },
+  notes: { id: 'note', chartId: 'chart', body: 'Moved house in a 寅 year.', createdAt: AT, updatedAt: AT },
+  lifeEvents: { id: 'event', personId: 'person', year: 1986, type: 'marriage' },
+  datePicks: {
+    id: 'pick',
+    purpose: 'moving',
+    personId: 'person',
+    otherPersonIds: [],
+    from: '2027-03-01',
+    to: '2027-03-07',
+    results: [{ date: '2027-03-04', score: 80, reasons: [] }],
+  },
+  highlights: {
+    id: 'highlight',
+    workId: 'work',
+    chapter: 0,
+    start: 0,
+    end: 3,
+    text: '天行健',
+    createdAt: AT,
+  },
+  conversations: {
+    id: 'conversation',
+    title: 'About Mum',
+    mode: 'normal',
+    personIds: ['person'],
+    createdAt: AT,
+    updatedAt: AT,
+  },
+  messages: {
+    id: 'message',
+    conversationId: 'conversation',
+    role: 'user',
+    text: 'What is my mother like?',
+    personIds: ['person'],
+    chartIds: ['chart'],
+    quote: null,
+    status: 'done',
+    createdAt: AT,
+    focus: null,
+    receipt: { today: '2027-01-05', people: [], attachment: null },
+    turn: {
+      topic: 'temperament',
+      facet: 'core',
+      trait: null,
+      trouble: null,
+      area: null,
+      subjects: ['person'],
+      periods: [],
+      terms: [],
+      options: [],
+      dates: null,
+      language: 'en',
+      move: null,
+      referral: null,
+      followsUp: false,
+      thread: null,
+      recentPeople: ['person'],
+    },
+  },
+  readings: {
+    id: 'reading',
+    conversationId: 'conversation',
+    question: 'Should we move?',
+    personId: 'person',
+    systems: [{ system: 'bazi', chartId: 'chart', status: 'done', summary: 'A steady year.' }],
+    synthesis: null,
+  },
+  compatibility: {
+    id: 'match',
+    personAId: 'person',
+    personBId: 'self',
+    summary: 'Steady.',
+    createdAt: AT,
+    dimensions: Array.from({ length: 8 }, (_, index) => ({
+      key: `dimension${index}`,
+      score: 60,
+      text: 'Even.',
+    })),
+  },
+  memories: {
+    id: 'memory',
+    conversationId: 'conversation',
+    personIds: ['person'],
+    topic: 'temperament',
+    question: 'What is my mother like?',
+    practice: null,
+    createdAt: AT,
+  },
+};
+
+export const sampleRecord = <Name extends CollectionName>(name: Name, changes: object = {}): RecordOf<Name> =>
+  schemaOf(name).parse({ ...SAMPLES[name], ...changes });
