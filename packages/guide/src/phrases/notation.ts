@@ -2,7 +2,7 @@ import type { Bilingual, Language } from '@astrology/contract/primitives';
 
 /*
  * Vocabulary is written as phrases, parted by commas or line breaks:
- *   (a|b)  either        [a]  optional        word*  any ending       #  a number
+ *   (a|b)  either        [a]  optional        word*  any ending       #  a number    %  a year
  *   ~      a word or two …    a longer gap    ^ $    a clause's ends  // a comment line
  */
 
@@ -11,17 +11,18 @@ const MARKS: Record<string, string> = {
   '[': '(?:',
   ']': ')?',
   '*': '[a-z]*',
-  '#': '\\d{1,9}',
+  '#': '(?<!\\d)\\d+(?!\\d)',
+  '%': '(?<!\\d)(?:1[89]|2[012])\\d\\d(?!\\d)',
   '^': '(?<![^,.])',
   $: '(?![^,.])',
 };
 
 const GAPS: Bilingual<Record<string, string>> = {
-  en: { ' ~ ': '(?: [^ ,.]+){0,2}? ', ' … ': '\\b[^.]{1,45}?\\b' },
+  en: { ' ~': '(?: [^ ,.]+){0,2}?', ' … ': '\\b[^.]{1,45}?\\b' },
   zh: { '~': '[^,.]{0,3}?', '…': '[^.]{0,12}?' },
 };
 
-const TOKEN = / [~…] | \[[^\]]*\]|\[[^\]]*\] |[([\]*#^$~…]/g;
+const TOKEN = / ~| … | \[[^\]]*\]|\[[^\]]*\] |[([\]*#%^$~…]/g;
 
 function sourceOfToken(token: string, language: Language): string {
   if (token.startsWith(' [')) return `(?: (?:${sourceOfPhrase(token.slice(2, -1), language)}))?`;

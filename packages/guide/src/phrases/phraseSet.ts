@@ -18,6 +18,15 @@ export class PhraseSet {
     return this.patternsFor(words).reduce((rest, pattern) => rest.replace(pattern, replacement), words);
   }
 
+  /** Hands over each phrase found and blanks it out, so that positions in the rest stay the same. */
+  takeFrom(words: string, take: (phrase: string, position: number) => void): string {
+    const blank = (phrase: string, position: number): string => {
+      take(phrase, position);
+      return '_'.repeat(phrase.length);
+    };
+    return this.patternsFor(words).reduce((rest, pattern) => rest.replace(pattern, blank), words);
+  }
+
   private patternsFor(words: string): RegExp[] {
     const compile = (language: Language): RegExp =>
       (this.compiled[language] ??= new RegExp(sourceOfList(this.lists[language], language), 'g'));
