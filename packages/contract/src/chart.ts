@@ -1,6 +1,7 @@
 import { LUOSHU_NUMBERS } from '@astrology/engine/divination';
 import { PILLAR_POSITIONS } from '@astrology/engine/ganzhi';
 import { JINKOU_POSITIONS } from '@astrology/engine/jinkou';
+import { ZIWEI_PALACES } from '@astrology/engine/ziwei';
 import { z } from 'zod';
 import { bySystem } from './boards';
 import { branchSchema, idSchema, pillarSchema, stemSchema, timestampSchema } from './primitives';
@@ -52,7 +53,7 @@ const chartItemSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('stem'), ...inPillar }),
   z.object({ kind: z.literal('branch'), ...inPillar }),
   z.object({ kind: z.literal('hiddenStem'), ...inPillar, stem: stemSchema }),
-  z.object({ kind: z.literal('ziweiPalace'), branch: branchSchema }),
+  z.object({ kind: z.literal('ziweiPalace'), name: z.enum(ZIWEI_PALACES) }),
   z.object({ kind: z.literal('castPillar'), position: z.enum(PILLAR_POSITIONS) }),
   z.object({ kind: z.literal('qimenPalace'), number: z.literal(LUOSHU_NUMBERS) }),
   z.object({ kind: z.literal('seat'), branch: branchSchema }),
@@ -68,10 +69,14 @@ export type ChartItem = z.infer<typeof chartItemSchema>;
 export const chartFocusSchema = z.object({
   /** Null for a person's live chart, which is not saved. */
   chartId: idSchema.nullable(),
-  chart: chartFactsSchema,
+  personId: idSchema.nullable(),
+  system: z.enum(CHART_SYSTEMS),
   item: chartItemSchema.nullable(),
 });
 export type ChartFocus = z.infer<typeof chartFocusSchema>;
+
+export const chartAttachmentSchema = z.object({ focus: chartFocusSchema, chart: chartFactsSchema });
+export type ChartAttachment = z.infer<typeof chartAttachmentSchema>;
 
 export const noteSchema = z.object({
   id: idSchema,

@@ -1,0 +1,8 @@
+export * from './bazi';
+export { OUTLOOKS, type Factor, type Judgement, type Outlook } from './factors';
+export * from './hexagram';
+export * from './jinkou';
+export * from './liuren';
+export * from './liuyao';
+export * from './qimen';
+export * from './ziwei';
