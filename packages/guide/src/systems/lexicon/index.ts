@@ -1,0 +1,10 @@
+export * from './common';
+export * from './fengshui';
+export * from './hexagrams';
+export * from './jinkou';
+export * from './lines';
+export * from './liuren';
+export * from './qimen';
+export * from './systems';
+export type { Term } from './term';
+export * from './ziwei';
