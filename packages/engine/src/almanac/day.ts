@@ -40,7 +40,7 @@ export function almanacDay(day: EpochDay): AlmanacDay {
     spirits: [
       ...spiritsOfMonth(month, pillar),
       ...spiritsOfYear(yearPillar, pillar),
-      ...spiritsOfTerm(termInForce, month, day),
+      ...spiritsOfTerm(termInForce, day),
       ...spiritsOfMoon(lunarMonthOf(day), lunar.day),
     ],
   };

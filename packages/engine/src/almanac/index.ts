@@ -1,3 +1,4 @@
+export * from './basis';
 export * from './birthdays';
 export * from './cycles';
 export * from './day';

@@ -1,4 +1,4 @@
-import { monthOpener, solarTerm, type LunarMonth, type SolarTerm } from '../calendar';
+import { monthOpener, monthPillarOf, solarTerm, type LunarMonth, type SolarTerm } from '../calendar';
 import type { EpochDay } from '../civil';
 import { branchOf, branchesClash, cyclic, indexOfPillar, indexOfSign, stemOf } from '../ganzhi';
 import type { Branch, Pillar } from '../ganzhi';
@@ -65,13 +65,15 @@ const SEASON_START = 2;
 const MID_SEASON = 5;
 
 /** 卷六: 四离 is the eve of an equinox or solstice, and 四绝 the eve of a season. */
-export function spiritsOfTerm(term: SolarTerm, month: Branch, day: EpochDay): Spirit[] {
+export function spiritsOfTerm(term: SolarTerm, day: EpochDay): Spirit[] {
   const spirits: Spirit[] = [];
   const next = solarTerm(term.year, term.index + 1);
   if (next.day === day + 1 && next.index % 6 === MID_SEASON) spirits.push('四离');
   if (next.day === day + 1 && next.index % 6 === SEASON_START) spirits.push('四绝');
   if (term.day === day && term.index % 6 === MID_SEASON) spirits.push('分至');
-  if (day - monthOpener(term).day + 1 === tables.TERM_NO_RETURN_DAYS[monthColumn(month)])
+  // The 丑 month's thirtieth day can be the date of 立春, so a 节 day is still counted from the one before.
+  const opener = monthOpener(term, monthOpener(term).day === day ? -1 : 0);
+  if (day - opener.day + 1 === tables.TERM_NO_RETURN_DAYS[monthColumn(branchOf(monthPillarOf(opener)))])
     spirits.push('气往亡');
   return spirits;
 }
