@@ -1,0 +1,41 @@
+import { exactly, holding, opening } from './cues';
+
+/** These are tested on a whole message in which nobody is named. */
+export const NEW_SUBJECT = holding(
+  `(?:different|new|another|separate|unrelated|general) (?:question|topic|subject|note)|chang(?:e|ing) (?:of |the )?(?:subject|topic)|unrelated|moving on|switching gears|something (?:else|different)|start over|forget (?:that|it)|enough (?:of|about) that`,
+  '换个?话题|换一个话题|换个问题|另一个问题|另外问|题外话|说点别的|聊点别的|问个别的|问点别的|转个?话题|不说这个|不聊这个|讲第二样',
+);
+
+export const ABOUT_THE_USER = holding(
+  `(?:about|and|for|to|just|only) (?:me|myself)(?= ?[,.]|$| now| then| instead)|mine|am i|do i have|will i|my own|(?:i am|im) (?:an?|so|too)
+   my (?:[a-z]+ )?(?:chart|career|luck|elements?|day master|year|personality|pillars?|bazi|job|health|wealth|money|love life|future|strengths?|weakness|zodiac|life|colou?r|palace|temperament|work)`,
+  '我自己|我本人|^(?:那|咁)?我呢|说说我|看看我|回到我|我[的嘅](?!意思|话|问题)|我(?:今年|明年|这个月|这辈子|这个?人|份人|最近|八字|命|五行|适合|属|是什么|是不是|什么时候|几时|事业|财运|现在走)',
+);
+
+export const GENERAL_QUESTION = holding(
+  `^(?:(?:so|and|ok|btw) (?:, )?)?(?:what (?:is|are|'s)|whats) (?:an? (?!good|better)|(?!the|that|this|it|an? |going|ahead|next|in |coming|behind|best|wrong)[a-z]+(?: [a-z]+){0,2}(?= ?\\.|$))
+   difference between|who (?:is|was|wrote|invented) (?!more|the (?:more|most)|right|better)[a-z]+|define|how does (?!that|this|it)[a-z ]+ work|what does (?!that|this|it)[a-z ]+ mean(?! for)
+   solar terms?|lunar (?:date|calendar|new year)|leap month|almanac|feng shui|i ching|weather|the (?:five elements|ten gods)|(?:today|tomorrow) an? [a-z]+ day|cast a`,
+  '什么是|啥是|什么叫|啥叫|咩叫|咩系|(?<!^这|^那|这话)是(?:什么|啥)意思|有(?:什么|啥)区别|是谁|节气|黄历|农历几|闰月|风水|天气|易经|滴天髓|起一?个?卦|[今明]天(?:是|适合|宜)|怎么来的',
+);
+
+export const SMALL_TALK = opening(
+  '(?:(?:ok|okay|great|lovely|cool|got it|perfect)[ ,.]*)?(?:thanks|thank you|thx|ty|cheers|bye|goodbye|good (?:night|morning|evening)|goodnight|hello|hi|hey|thats all|that \'s all)',
+  '(?:(?:好的?|嗯+|明白了?|知道了)[,.]?)?(?:谢谢|多谢|感谢|谢啦|唔该|再见|拜拜|晚安|你好|早上好|早晨)',
+);
+
+export const CARRIES_ON = holding(
+  `(?:^|[,.] )(?:and|but|so|then|also|why|how come|what if|what about|how about|anything|which|who)|that|those|it|more|else|example|instead|again|elaborate|explain|plain english|simpler|go on|each other|both|together|our
+   (?:should|can|could|do) i (?:do|say|help|handle|respond|approach|start)|advice|tips?`,
+  '^(?:那|咁|还有|然后|所以|可是|但是|为什么|为啥|点解|再|如果|要是)|呢\\.?$|具体|详细|细说|细讲|展开|继续|接着|例子|举个?例|怎么办|咋办|点算|怎么做|怎么[帮说劝]|建议|化解|这样|这种|这点|这个|这几|谁更|相处|白话|简单点|没听?懂',
+);
+
+/** A pronoun that belongs to a set phrase: "can we talk about work", 我们聊聊. */
+export const EDITORIAL_WE_AFTER = opening(
+  'talk about|look at|move on|switch|discuss|go back|start|change the',
+  '来?(?:聊聊|说说|看看|换|谈谈|聊点|公司|单位|部门|这里|这边|老家)',
+);
+
+/** 他妈的 swears; 他妈的八字 is his mother's chart. */
+export const SWEARING = exactly('', '[他她]?妈的?');
+export const BELONGING_AFTER = opening('', '的?(?:八字|命|运|性格|脾气|身体|生日|五行|日主|事|话|意思|态度|想法|关系)');

@@ -1,0 +1,71 @@
+import type { KnownPerson, Relationship } from '@astrology/contract/person';
+
+/** One person a line: id, name, relationship, gender, birth date, then any aliases. */
+export const family = (table: string): KnownPerson[] =>
+  table
+    .trim()
+    .split('\n')
+    .map((line) => {
+      const [id = '', name = '', relationship, gender, birthDate = '', ...aliases] = line.trim().split(', ');
+      return { id, name, relationship: relationship as Relationship, gender: gender === 'f' ? 'female' : 'male', birthDate, aliases };
+    });
+
+export const FAMILIES = {
+  okafor: family(`
+    self, Ada Okafor, self, f, 1983-05-02
+    chidi, Chidi Okafor, spouse, m, 1981-02-11
+    joy, Joy Mensah, mother, f, 1956-08-19
+    kwame, Kwame Mensah, father, m, 1953-01-30
+    april, April Okafor, child, f, 2009-04-03
+    nathan, Nathan Okafor, child, m, 2013-07-21, Nate
+    chase, Chase Okafor, child, m, 2018-09-09
+    esther, Esther Mensah, sibling, f, 1979-12-01
+    victor, Victor Mensah, sibling, m, 1987-03-15
+    faith, Faith Bell, friend, f, 1983-10-10, bestie
+    rob, Rob Lindqvist, friend, m, 1980-06-06
+    helen, Helen Cho, colleague, f, 1972-02-02, manager
+    ngozi, Ngozi Okafor, other, f, 1955-11-11, mother in law
+    yaw, Yaw Boateng, other, m, 1932-03-03, mum's dad
+    pat, Patricia Owusu, other, f, 1960-05-05, Auntie Pat`),
+  novak: family(`
+    self, Luka Novak, self, m, 1995-09-14
+    summer, Summer O'Neill, partner, f, 1996-01-20
+    petar, Petar Novak, father, m, 1962-04-04
+    ana, Ana Novak, sibling, f, 1991-06-30
+    mila, Mila Novak, sibling, f, 1999-02-17
+    jose, José Ruiz, friend, m, 1995-03-03, Pepe
+    alexk, Alex Kim, colleague, m, 1990-08-08
+    alexw, Alex Wright, colleague, f, 1993-12-12
+    dawn, Dawn Novak, other, f, 1968-07-07, stepmum
+    tess, Tess Moore, other, f, 1995-05-25, ex-girlfriend
+    ivo, Ivo Babic, other, m, 2019-10-01, nephew`),
+  xu: family(`
+    self, 许文博, self, m, 1981-03-09
+    lan, 欧阳若兰, spouse, f, 1983-07-12, 兰兰
+    ma, 郑桂香, mother, f, 1955-02-14
+    ba, 许建国, father, m, 1952-10-01
+    chenxi, 许晨曦, child, f, 2009-01-18
+    tiantian, 许思甜, child, f, 2014-05-05, 甜甜
+    lele, 许嘉乐, child, m, 2020-11-20, 乐乐
+    jie, 许文娟, sibling, f, 1978-08-08
+    di, 许文涛, sibling, m, 1986-04-23
+    pingan, 平安, friend, m, 1981-12-12
+    sun, 孙立, colleague, m, 1975-06-16, 老板, 孙总
+    yuefu, 欧阳明, other, m, 1956-09-09, 岳父
+    jiu, 郑大海, other, m, 1958-03-27, 舅舅
+    biaomei, 郑雪, other, f, 1988-01-02, 表妹`),
+  leung: family(`
+    self, 梁詠詩, self, f, 1989-06-18
+    wai, Eric 鄧偉強, spouse, m, 1987-02-02
+    mum, 馮麗華, mother, f, 1961-04-14
+    dad, 梁國榮, father, m, 1958-12-25
+    hei, 鄧晴朗, child, m, 2019-03-30, 朗朗
+    go1, 梁永康, sibling, m, 1982-05-05
+    go2, 梁永健, sibling, m, 1985-07-07
+    mui, 梁詠琳, sibling, f, 1994-09-19, Winnie
+    anjing, 安靜, friend, f, 1989-01-11
+    ken, Ken Ho, colleague, m, 1984-10-10
+    popo, 黎少芬, other, f, 1960-08-01, 家婆
+    waipo, 區月嫦, other, f, 1938-02-20, 外婆
+    nainai, 譚金好, other, f, 1935-06-06, 祖母`),
+};
