@@ -29,6 +29,8 @@ export interface WhichQuestion {
   key: string;
   words: string;
   candidates: string[];
+  /** Whether the answer holds for later messages. Who "he" is does not. */
+  isLasting: boolean;
 }
 
 /** Someone the archive lacks, with what the words tell of them. */

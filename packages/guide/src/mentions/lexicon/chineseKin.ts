@@ -1,3 +1,4 @@
+import { parsePaths } from '../kinship/path';
 import { joined, kin, PLURAL, type Listing, type Traits } from './entry';
 
 const ORDER: [string, Traits['rank']][] = [['大', 1], ['二', 2], ['三', 3], ['四', 4], ['五', 5], ['小,幺', 'last']];
@@ -104,8 +105,8 @@ export const CHINESE_KIN: Listing[] = [
   kin('daughter.daughter', { free: '外孙女' }),
   kin('child.child', { owned: '孙辈,孙' }),
 
-  kin('husband.mother', { free: '婆婆,家婆,婆母,popo' }),
-  kin('husband.father', { free: '公公,家公,公爹,老公公', owned: '老爷' }),
+  kin('husband.mother', { free: '婆婆,家婆,我家婆,婆母,popo' }),
+  kin('husband.father', { free: '公公,家公,我家公,公爹,老公公', owned: '老爷' }),
   kin('husband.parent', { free: '公婆' }, PLURAL),
   kin('wife.mother', { free: '岳母,丈母娘,丈母,外母,岳母娘' }),
   kin('wife.father', { free: '岳父,丈人,老丈人,外父,岳丈,老泰山' }),
@@ -175,6 +176,9 @@ export const CHINESE_KIN: Listing[] = [
   kin('roommate', { owned: '室友,舍友' }),
   kin('colleague', { free: '同事,同僚,tongshi', owned: '搭档,拍档,工友' }),
   kin('boss', { free: '上司,领导,老板,老细,顶头上司', owned: '上级,主管,经理,组长,总监' }),
+  kin('female-colleague', { free: '女同事' }),
+  kin('female-boss', { free: '女上司,女领导,女老板' }),
+  kin('female-classmate', { owned: '女同学' }),
   kin('report', { owned: '下属,助理,手下,员工' }),
   kin('cofounder', { owned: '合伙人,合作伙伴,生意伙伴' }),
   kin('teacher', { owned: '老师,班主任' }),
@@ -189,3 +193,10 @@ export const CHINESE_KIN: Listing[] = [
   kin('', { noun: '中间那个,中间的那个' }, { rank: 'middle' }),
   kin('', { noun: '另一个,另外一个,另外那个,另一位' }, { other: true }),
 ].flat();
+
+/** In Cantonese these words name other people than in Mandarin. */
+export const CANTONESE_READINGS = new Map([
+  ['婆婆', parsePaths('mother.mother')],
+  ['公公', parsePaths('mother.father')],
+  ['奶奶', parsePaths('husband.mother')],
+]);

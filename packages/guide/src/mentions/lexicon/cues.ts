@@ -38,12 +38,12 @@ export const WISHED_BEFORE = {
 };
 
 /** "I have a son", but not "will I have a son". */
-export const HAVING_BEFORE = /(?:^|\b(?:and|but|so) )(?:i|we|ive|weve)(?: have| got| have got)(?: an?| this)?$/;
+export const HAVING_BEFORE = /(?:^|\b(?:and|but|so) )(?:i|we|ive|weve)(?: have| got| have got)(?: an?| this)?$|^我们?家?有$/;
 export const ARTICLE_BEFORE = ending('the|this|that');
 export const CLIPPED_BEFORE = new RegExp(
   `^$|${
     ending(
-      'and|or|but|so|with|about|for|on|vs|versus|is|was|does|did|will|can|should|has|not|why|when|if|because|now|also|then|wrong|said|meant?|read|check|ask|tell|told|ok|ugh|lol|today|yesterday',
+      'and|or|but|so|with|about|for|on|vs|versus|is|are|do|was|does|did|will|can|should|has|not|why|when|if|because|now|also|then|wrong|said|meant?|read|check|ask|tell|told|ok|ugh|lol|today|yesterday',
       '[和跟与同给帮替对被让把向问说看是那咁连陪带管劝比]|看看|看下|一下|最近|今年|明年|今天|昨天|现在|因为|但是|可是|觉得|担心|关于|还有|分析|算算|睇下?|如果|为什么|为啥|结果',
     ).source
   }`,
@@ -107,6 +107,26 @@ export const LIST_BETWEEN = exactly('and|or|nor|vs|versus|plus', '[和跟与同�
 export const SAME_PERSON_BETWEEN = /^(?:,|is|'s|, (?:who|that|she|he) (?:is|'s)|,? ?(?:called|named)|是|就是|系|叫|名叫)?$/;
 /** "She thinks she's my mother" likens someone to a relative. */
 export const LIKENESS_BEFORE = ending(
-  `(?:thinks?|like|as if|though) (?:s?he (?:'s|is|was|were)|s?hes|youre|im)|(?:im|i am|youre|you are)(?: not)?|(?:treats? me|treating me) (?:like|as)`,
-  '(?:把|当)我(?:当成?|是|系)|我(?:又不|不)?是(?=[他她])',
+  `(?:thinks?|like|as if|though) (?:s?he (?:'s|is|was|were)|s?hes|youre|im)|(?:im|i am|i was|am i|youre|you are)(?: not| always| just)?(?: the)?|(?:as|being) the|(?:treats? me|treating me) (?:like|as)`,
+  '(?:把|当)我(?:当成?|是|系)|我(?:又不|不)是',
 );
+
+export const CONTRACTION_BEFORE = ending("(?:it|that|what|how|where|here|there|who|when|why|let|he|she) 's");
+export const OWNER_BEFORE = ending("[a-z0-9]+ 's", `的|嘅|${FAMILIAR_NAME}家?`);
+export const NOT_AN_ADJECTIVE = exactly(
+  `and|or|but|so|with|about|for|on|in|at|to|of|from|by|as|like|than|an?|the|is|was|are|were|has|had|not|that|when|if|told|said|i|me|[a-z]*[^us]s`,
+);
+/** After "my oldest" or 小的, these show that no noun follows. */
+export const NO_NOUN_AFTER = new RegExp(
+  `^$|^'s|${
+    opening(
+      'an?|the|and|or|but|to|in|at|on|for|with|so|too|more|be|do|get|have|like|need|now|then|please|though|especially|instead|this|next|ever|going|[a-z]+ly',
+      '很|比|特别|太|不|是|则|却|就|爱|性格|脾气|更|还|倒|挺|好|上|读|才|刚|和|跟|吧|啊|内向|外向|听话|调皮',
+    ).source
+  }`,
+);
+export const CANTONESE = holding('', '[嘅唔佢咗喺冇咩啲哋嚟㗎]|点样|点解|成日');
+
+/** 他妈的 swears, but 他妈的八字 is his mother's chart. */
+export const SWEARING = opening('', '他?妈的(?!八字|命|运|性格|脾气|身体|生日|五行|日主|事|话|意思|态度|想法|关系|流年|[爸妈哥姐弟妹])');
+export const SWEARING_BEFORE = ending('', '[真太我你]');

@@ -17,7 +17,7 @@ export const ENGLISH_KIN: Listing[] = [
   kin('parent', { owned: 'parent' }),
   kin('mother|father', { noun: 'parents', owned: 'folks, rents, olds, parentals, old folks' }, PLURAL),
   kin('husband', { household: 'hubby, hubbie, hubs, hubster, dh', noun: 'husband', owned: 'man i married' }),
-  kin('wife', { household: 'wifey, wifie, missus, missis', noun: 'wife', owned: 'mrs, dw, good lady, woman i married' }),
+  kin('wife', { household: 'wifey, wifie, missus, missis, wife', owned: 'mrs, dw, good lady, woman i married' }),
   kin('spouse', { noun: 'spouse' }),
   kin('mate', {
     noun: 'partner',
@@ -29,7 +29,10 @@ export const ENGLISH_KIN: Listing[] = [
   kin('girlfriend', { household: 'girlfriend, gf, girl friend', noun: 'fiancee' }),
   kin('partner', { noun: 'fiance', owned: 'betrothed, husband to be, wife to be' }),
 
-  kin('child', { household: 'kiddo', noun: 'kid, toddler', owned: 'child, kiddie, offspring, bairn, teen, teenager, tween, preschooler, wean' }),
+  kin('child', { household: 'kiddo', noun: 'kid', owned: 'child, kiddie, offspring, bairn, wean' }),
+  kin('child', { household: 'toddler, preschooler' }, { ages: [0, 4] }),
+  kin('child', { owned: 'tween, preteen' }, { ages: [9, 12] }),
+  kin('child', { owned: 'teen, teenager' }, { ages: [13, 19] }),
   kin('child', { household: 'kids, kiddos, kiddies, children, little ones, littles', owned: 'babies, brood' }, PLURAL),
   kin('child', { household: 'twins' }, { plural: true, twin: true }),
   kin('child', { noun: 'firstborn', owned: 'first born' }, { rank: 1 }),

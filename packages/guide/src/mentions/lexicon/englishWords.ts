@@ -43,6 +43,7 @@ export const ENGLISH_WORDS: Listing[] = [
   modifier('younger, smaller', { seniority: 'younger' }),
   modifier('little, lil, wee', { junior: true }),
   ...['first, 1st', 'second, 2nd', 'third, 3rd', 'fourth, 4th', 'fifth, 5th'].map((words, at) => modifier(words, { rank: at + 1 })),
+  modifier('teenage, teenaged', { ages: [13, 19] }),
   modifier('middle', { rank: 'middle' }),
   modifier('both, two, 2', { plural: true, count: 2 }),
   modifier('three, 3', { plural: true, count: 3 }),
@@ -54,6 +55,6 @@ export const ENGLISH_WORDS: Listing[] = [
   modifier('foster, adoptive', { bond: 'foster' }),
   modifier('future, next, ideal, dream, potential, unborn, imaginary, hypothetical, eventual, inner', { imagined: true }),
   modifier(`own, dear, dearest, darling, beloved, lovely, sweet, poor, late, old, elderly, aging, ageing, young, new, only
-    teenage, teenaged, adult, grown, grown up, half, biological, birth, adopted, current, estranged, close, good, childhood
+    adult, grown, grown up, half, biological, birth, adopted, current, estranged, close, good, childhood
     stubborn, crazy, annoying, amazing, wonderful, lazy, difficult, toxic, useless, bloody, damn, stupid, favourite, favorite`),
 ];

@@ -9,7 +9,7 @@ export interface Traits {
   junior?: boolean;
   /** Birth order, from 1. */
   rank?: number | 'middle' | 'last';
-  age?: number;
+  ages?: readonly [youngest: number, oldest: number];
   bond?: Step['bond'];
   plural?: boolean;
   count?: number;

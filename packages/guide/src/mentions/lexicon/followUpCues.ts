@@ -36,6 +36,11 @@ export const EDITORIAL_WE_AFTER = opening(
   '来?(?:聊聊|说说|看看|换|谈谈|聊点|公司|单位|部门|这里|这边|老家)',
 );
 
-/** 他妈的 swears; 他妈的八字 is his mother's chart. */
-export const SWEARING = exactly('', '[他她]?妈的?');
-export const BELONGING_AFTER = opening('', '的?(?:八字|命|运|性格|脾气|身体|生日|五行|日主|事|话|意思|态度|想法|关系)');
+/** What stands between a person and a pronoun that must be someone else. */
+export const PAIRED_BETWEEN = exactly(
+  'and|or|vs|like|(?:gets? (?:on|along)|clash(?:es)?|compatible|fight|argue|compared?) (?:with|to)|(?:similar|close) to',
+  '[和跟与同对比像]|(?:是不是|为什么|会不会|能不能)(?:不?喜欢|[和跟对像])',
+);
+
+/** After thanks, the talk goes on only if something more is asked. */
+export const ASKS_MORE = holding('what about|how about|and (?:in|next|for)|what (?:should|can) i|why|when', '呢|怎么|为什么|什么时候');

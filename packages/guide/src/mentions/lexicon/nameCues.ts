@@ -1,4 +1,4 @@
-import { ending, opening } from './cues';
+import { ending, holding, opening } from './cues';
 
 const MONTHS = 'january|february|march|july|september|october|november|december';
 
@@ -42,4 +42,12 @@ export const ANOTHER_BEFORE = ending('another|different|saint|st|(?:guy|girl|man
 export const NOT_A_SURNAME = opening(
   `i|im|ive|id|ill|a|is|was|has|does|will|and|or|but|the|ok|yin|yang|wood|fire|earth|metal|water|day|bazi|ba|zi|qi|chinese|feng|luck|seven|direct|indirect
    rat|ox|tiger|rabbit|dragon|snake|horse|goat|sheep|monkey|rooster|dog|pig|[a-z]+day|christmas|easter|english|mandarin|cantonese|${MONTHS}|what|why|how|when|can|should`,
+);
+/** Terms of the art are written with capitals too. */
+export const NOT_A_NAME_ALONE = holding(
+  `(?:yin|yang|jia|yi|bing|ding|wu|ji|geng|xin|ren|gui) (?:wood|fire|earth|metal|water|yang)|qi men|zi wei|wei dou|mei hua|liu (?:ren|yao)|feng shui|tai sui|yi jing|^(?:an?|the)`,
+);
+/** Where the subject of a clause can stand. */
+export const SUBJECT_BEFORE = new RegExp(
+  `^$|${ending('and|but|so|because|cos|when|if|why|that|think|since|now|today|yesterday|lately|do|are|will|can|whether|ugh|ok|how|what').source}`,
 );

@@ -35,8 +35,14 @@ export const EVERYDAY_NAMES = new Set([
     一诺,一心,一凡,一帆,一鸣,一一,浩然,自然,欣然,悠然,依然,思念,思考,思远,心怡,欣赏,知足,知道,感恩,周末,周全,周易,周正,马上,于是,许多,许诺,何必,何苦,余生,陈述,程度,向往,常在,齐全,严肃,叶子,杨柳,小心,小小,小说,小时`),
 ]);
 
-/** Real words one slip away from a kin word. */
+/** Real words one slip away from a kin word or a name. */
 export const NOT_SLIPS = new Set(
   spellingsIn(`bother, brothel, broth, farther, fatter, feather, faster, fathom, fiend, fried, patent, patents, parted, parts, sitter, sinister, sifter
-    chill, chile, chili, spouts, souse, nice, piece, uncles, grand, granary, college, colleges, manger, manage, managed, manages, mental, couch, mouther, partnered, toddle, teaches, parrot, present, presents`),
+    chill, chile, chili, spouts, souse, nice, piece, uncles, grand, granary, college, colleges, manger, manage, managed, manages, mental, couch, mouther, partnered, toddle, teaches, parrot, present, presents, brain, dairy, diary, angle, trail, lair, mania, carols, casual`),
+);
+
+export const HONORIFICS = spellingsIn('mr, mrs, ms, dr, prof');
+export const SURNAME_TITLES = spellingsIn('总,哥,姐,老师,经理,主任,老板');
+export const PINYIN_SURNAMES = new Set(
+  spellingsIn('wang, li, zhang, liu, chen, yang, huang, zhao, wu, zhou, xu, sun, zhu, hu, guo, lin, luo, zheng, liang, xie, tang, gao, wong, chan, cheung, leung, lau, ng, tan, lim'),
 );
