@@ -25,13 +25,20 @@ function referentsOf(setting: Omit<Scene, 'earlier'>): Referent[] {
 }
 
 /** An empty answer means "none of them". One whose people have all left the archive no longer counts. */
-function answerTo({ key, candidates }: WhichQuestion, { answers }: MentionContext): readonly string[] | undefined {
+function answerTo(
+  { key, candidates }: WhichQuestion,
+  { answers }: MentionContext,
+): readonly string[] | undefined {
   const given = answers?.[key];
   const standing = given?.filter((id) => candidates.includes(id));
   return given?.length && !standing?.length ? undefined : standing;
 }
 
-function decide(referents: readonly Referent[], passage: Passage, context: MentionContext): Omit<Mentions, 'spans'> {
+function decide(
+  referents: readonly Referent[],
+  passage: Passage,
+  context: MentionContext,
+): Omit<Mentions, 'spans'> {
   const attach = new Set<string>();
   const ask = new Map<string, WhichQuestion>();
   const offer = new Map<string, PersonOffer>();
@@ -53,7 +60,11 @@ function decide(referents: readonly Referent[], passage: Passage, context: Menti
 }
 
 /** Finds who a message speaks of: people to attach, questions to ask first, and people to offer to add. */
-export function resolveMentions(text: string, archive: readonly KnownPerson[], context: MentionContext = {}): Mentions {
+export function resolveMentions(
+  text: string,
+  archive: readonly KnownPerson[],
+  context: MentionContext = {},
+): Mentions {
   const passage = new Passage(text);
   const household = Household.of(archive);
   const previous = household.withIds(context.previous ?? []);
@@ -61,5 +72,8 @@ export function resolveMentions(text: string, archive: readonly KnownPerson[], c
   if (found.length === 0 && previous.length > 0 && isFollowUp(passage))
     return { attach: previous.map(({ person }) => person.id), ask: [], offer: [], spans: [] };
   const meant = REVISIONS.reduce((referents, revise) => revise(referents, passage), found);
-  return { ...decide(meant, passage, context), spans: found.flatMap(({ phrase }) => spansOf(phrase, passage)).sort((a, b) => a.start - b.start) };
+  return {
+    ...decide(meant, passage, context),
+    spans: found.flatMap(({ phrase }) => spansOf(phrase, passage)).sort((a, b) => a.start - b.start),
+  };
 }

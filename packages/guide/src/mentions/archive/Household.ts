@@ -64,7 +64,9 @@ export class Household {
   /** Those to whom any of the paths may lead, eldest first. */
   at(paths: readonly Path[]): Member[] {
     const found = paths.map((path) =>
-      (this.byShape.get(shapeOf(path)) ?? []).filter(({ places }) => places.some((place) => pathsAgree(place, path))),
+      (this.byShape.get(shapeOf(path)) ?? []).filter(({ places }) =>
+        places.some((place) => pathsAgree(place, path)),
+      ),
     );
     return found.length > 1 ? [...new Set(found.flat())].sort(byBirth) : (found[0] ?? []);
   }

@@ -26,7 +26,10 @@ interface SuggestedAlias {
 
 /** Women and men alternate in `paired`. */
 const suggestions = (paired: string, ungendered: string): SuggestedAlias[] => [
-  ...spellingsIn(paired).map((alias, at): SuggestedAlias => ({ alias, gender: at % 2 === 0 ? 'female' : 'male' })),
+  ...spellingsIn(paired).map((alias, at): SuggestedAlias => ({
+    alias,
+    gender: at % 2 === 0 ? 'female' : 'male',
+  })),
   ...spellingsIn(ungendered).map((alias) => ({ alias })),
 ];
 
@@ -36,5 +39,8 @@ export const SUGGESTED_KIN_ALIASES: Bilingual<SuggestedAlias[]> = {
      sister-in-law, brother-in-law, daughter-in-law, son-in-law, aunt, uncle, niece, nephew, granddaughter, grandson, stepmother, stepfather`,
     'cousin, ex',
   ),
-  zh: suggestions('奶奶,爷爷,外婆,外公,婆婆,公公,岳母,岳父,儿媳,女婿,嫂子,姐夫,姑姑,叔叔,姨妈,舅舅,表姐,表哥,侄女,侄子,孙女,孙子,外孙女,外孙', '前任'),
+  zh: suggestions(
+    '奶奶,爷爷,外婆,外公,婆婆,公公,岳母,岳父,儿媳,女婿,嫂子,姐夫,姑姑,叔叔,姨妈,舅舅,表姐,表哥,侄女,侄子,孙女,孙子,外孙女,外孙',
+    '前任',
+  ),
 };

@@ -17,7 +17,9 @@ function chineseForms(name: string, isFamily: boolean): NameForm[] {
   const given = name.slice(surname.length);
   const last = name.slice(-1);
   const petNames = [`小${last}`, `阿${last}`, last + last];
-  const byTitle = isFamily ? [] : [`老${surname}`, `小${surname}`, ...SURNAME_TITLES.map((title) => surname + title)];
+  const byTitle = isFamily
+    ? []
+    : [`老${surname}`, `小${surname}`, ...SURNAME_TITLES.map((title) => surname + title)];
   return [
     ...(given.length > 1 ? [name, given] : [name, ...petNames]).map((form): NameForm => [[...form], 'part']),
     ...(given.length > 1 ? [...petNames, ...byTitle] : byTitle).map((form): NameForm => [[...form], 'guess']),
@@ -41,27 +43,44 @@ function latinForms(words: string[]): NameForm[] {
 function formsOf(typed: string, person: KnownPerson, title: KinTitle | undefined): NameForm[] {
   if (title?.isKinOnly) return [];
   const units = unitsOf(typed);
-  const inScript = (script: string): string[] => units.filter((unit) => unit.script === script).map((unit) => unit.text);
+  const inScript = (script: string): string[] =>
+    units.filter((unit) => unit.script === script).map((unit) => unit.text);
   const whole: NameForm = [units.map((unit) => unit.text), 'saved'];
   if (typed !== person.name && !title) return [whole];
   const isFamily = person.relationship !== 'friend' && person.relationship !== 'colleague';
-  return [whole, ...latinForms(inScript('latin')), ...(title ? [] : chineseForms(inScript('han').join(''), isFamily))];
+  return [
+    whole,
+    ...latinForms(inScript('latin')),
+    ...(title ? [] : chineseForms(inScript('han').join(''), isFamily)),
+  ];
 }
 
 /** Two people who answer to a name both bear it, but a guess gives way to a real name. */
 function withBearer(held: Bearers | undefined, id: string, form: Bearers['form']): Bearers {
   if (!held || (held.form === 'guess' && form !== 'guess')) return { ids: [id], form };
   if (held.ids.includes(id) || (form === 'guess' && held.form !== 'guess')) return held;
-  return { ids: [...held.ids, id], form: PRECEDENCE.indexOf(form) > PRECEDENCE.indexOf(held.form) ? form : held.form };
+  return {
+    ids: [...held.ids, id],
+    form: PRECEDENCE.indexOf(form) > PRECEDENCE.indexOf(held.form) ? form : held.form,
+  };
 }
 
-export function nameBookOf(people: readonly { person: KnownPerson; titles: readonly KinTitle[] }[]): NameBook {
+export function nameBookOf(
+  people: readonly { person: KnownPerson; titles: readonly KinTitle[] }[],
+): NameBook {
   const tree = new WordTree<Bearers>();
   const singleWords: string[] = [];
   for (const { person, titles } of people) {
-    const forms = [person.name, ...person.aliases].flatMap((typed) => formsOf(typed, person, titles.find((title) => title.typed === typed)));
+    const forms = [person.name, ...person.aliases].flatMap((typed) =>
+      formsOf(
+        typed,
+        person,
+        titles.find((title) => title.typed === typed),
+      ),
+    );
     for (const [words, form] of forms) {
-      if (words.length === 0 || (form !== 'saved' && vocabulary().entries.get(...words)?.kind === 'kin')) continue;
+      if (words.length === 0 || (form !== 'saved' && vocabulary().entries.get(...words)?.kind === 'kin'))
+        continue;
       tree.update(words, (held) => withBearer(held, person.id, form));
       if (words.length === 1) singleWords.push(...words);
     }

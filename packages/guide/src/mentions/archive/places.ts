@@ -1,7 +1,17 @@
 import type { KnownPerson } from '@astrology/contract/person';
 import { yearOf } from '@astrology/engine/civil';
 import { compose } from '../kinship/compose';
-import { agree, generationsUp, implies, isFamily, isSiblingOrCousin, parsePaths, seniorityOf, withLast, type Path } from '../kinship/path';
+import {
+  agree,
+  generationsUp,
+  implies,
+  isFamily,
+  isSiblingOrCousin,
+  parsePaths,
+  seniorityOf,
+  withLast,
+  type Path,
+} from '../kinship/path';
 import { CANTONESE_READINGS } from '../lexicon/chineseKin';
 import type { Traits } from '../lexicon/entry';
 import { Passage } from '../reading/Passage';
@@ -27,14 +37,22 @@ function titleOf(typed: string, person: KnownPerson, user: KnownPerson | undefin
   const last = phrase?.terms.at(-1);
   if (!phrase || !last) return [];
   const isKinOnly = phrase.from === 0 && phrase.to === passage.units.length;
-  const isPartOfName = last.usage === 'owned' || /^(?:son|ma|nan|[哥姐弟妹娃]|[大小].)$/.test(passage.between(last.from, last.to));
+  const isPartOfName =
+    last.usage === 'owned' ||
+    /^(?:son|ma|nan|[哥姐弟妹娃]|[大小].)$/.test(passage.between(last.from, last.to));
   if (!isKinOnly && isPartOfName) return [];
-  const word = isKinOnly && last.head.from === phrase.rootTo ? passage.between(last.head.from, last.to) : undefined;
+  const word =
+    isKinOnly && last.head.from === phrase.rootTo ? passage.between(last.head.from, last.to) : undefined;
   const gap = user ? yearOf(user.birthDate) - yearOf(person.birthDate) : 0;
-  const asGrandparent = CANTONESE_READINGS.get(word ?? '')?.filter((path) => gap >= GRANDPARENT_GAP && generationsUp(path) === 2);
+  const asGrandparent = CANTONESE_READINGS.get(word ?? '')?.filter(
+    (path) => gap >= GRANDPARENT_GAP && generationsUp(path) === 2,
+  );
   const paths = asGrandparent?.length
     ? asGrandparent
-    : phrase.terms.reduce<Path[]>((owners, term) => compose(owners, pathsOfTerm(passage, term), { user: user?.gender }), [[]]);
+    : phrase.terms.reduce<Path[]>(
+        (owners, term) => compose(owners, pathsOfTerm(passage, term), { user: user?.gender }),
+        [[]],
+      );
   const fitting = paths.filter((path) => path.length > 0 && agree(path.at(-1)?.gender, person.gender));
   return [{ typed, word, isKinOnly, paths: fitting, rank: last.traits.rank }];
 }
@@ -47,7 +65,8 @@ function reconciled(filed: Path, titled: readonly Path[]): Path[] {
   const social = titled.filter((path) => !isFamily(path));
   if (!isFamily(filed)) return [...social, filed];
   const exact = titled.filter(
-    (path) => isFamily(path) && generationsUp(path) === generationsUp(filed) && (path.length > 1 || path[0]?.bond),
+    (path) =>
+      isFamily(path) && generationsUp(path) === generationsUp(filed) && (path.length > 1 || path[0]?.bond),
   );
   return [...exact, ...(exact.length === 0 || filed[0]?.link === 'child' ? [filed] : []), ...social];
 }
@@ -57,9 +76,14 @@ export function placesOf(person: KnownPerson, user?: KnownPerson, titles = title
   const { relationship, gender, birthDate } = person;
   if (relationship === 'self') return [[]];
   const titled = titles.flatMap((title) => title.paths);
-  const paths = relationship === 'other' ? titled : parsePaths(relationship).flatMap((filed) => reconciled(filed, titled));
+  const paths =
+    relationship === 'other'
+      ? titled
+      : parsePaths(relationship).flatMap((filed) => reconciled(filed, titled));
   const seniority = seniorityOf(birthDate, user?.birthDate);
-  const places = paths.map((path) => withLast(path, seniority && isSiblingOrCousin(path) ? { gender, seniority } : { gender }));
+  const places = paths.map((path) =>
+    withLast(path, seniority && isSiblingOrCousin(path) ? { gender, seniority } : { gender }),
+  );
   // "Nana" beside "maternal grandmother" must not leave the father's side open.
   return places.filter((place) => !places.some((other) => implies(other, place) && !implies(place, other)));
 }

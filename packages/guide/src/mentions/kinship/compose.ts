@@ -35,10 +35,12 @@ function extend(path: Path, next: Step, couple: Couple): Path[] {
       return [[...stem, { link: 'parent', gender, bond: stem.length === 0 ? 'step' : undefined }]];
     case 'child.parent':
       if (stem.length === 0) return parentsOfOwnChild(gender, couple);
-      return stem.slice(-1).flatMap((step) => [
-        ...(agree(step.gender, gender) ? [[...stem.slice(0, -1), { ...step, gender }]] : []),
-        [...stem, { link: 'mate' as const, gender }],
-      ]);
+      return stem
+        .slice(-1)
+        .flatMap((step) => [
+          ...(agree(step.gender, gender) ? [[...stem.slice(0, -1), { ...step, gender }]] : []),
+          [...stem, { link: 'mate' as const, gender }],
+        ]);
     default:
       return [[...path, next]];
   }

@@ -99,4 +99,3 @@ export function seniorityOf(birthDate: string, against: string | undefined): Sen
 /** "Older" compares a sibling or cousin with their owner. Anyone else it compares with their like. */
 export const isSiblingOrCousin = (path: Path): boolean =>
   isFamily(path) && generationsUp(path) === 0 && path.every(({ link }) => link !== 'mate');
-

@@ -1,5 +1,5 @@
 import type { Relationship } from '@astrology/contract/person';
-import type { Link, Path } from './path';
+import { isFamily, type Link, type Path } from './path';
 
 /** The archive files these narrower ties under a broader one. */
 export const BROADER_TIES: Partial<Record<Link, 'friend' | 'colleague'>> = {
@@ -29,3 +29,7 @@ export function relationshipAt(path: Path): Relationship {
       return BROADER_TIES[step.link] ?? 'other';
   }
 }
+
+/** Relatives, friends and colleagues belong in the archive. A landlord or a friend's husband does not. */
+export const isWorthOffering = (path: Path): boolean =>
+  path[0] !== undefined && (isFamily(path) || (path.length === 1 && path[0].link in BROADER_TIES));

@@ -1,7 +1,14 @@
 import { parsePaths } from '../kinship/path';
 import { joined, kin, PLURAL, type Listing, type Traits } from './entry';
 
-const ORDER: [string, Traits['rank']][] = [['大', 1], ['二', 2], ['三', 3], ['四', 4], ['五', 5], ['小,幺', 'last']];
+const ORDER: [string, Traits['rank']][] = [
+  ['大', 1],
+  ['二', 2],
+  ['三', 3],
+  ['四', 4],
+  ['五', 5],
+  ['小,幺', 'last'],
+];
 
 /** 大姐, 二姐, 三姐 and so on. */
 const ranked = (notation: string, stems: string): Listing[] =>
@@ -44,7 +51,11 @@ export const CHINESE_KIN: Listing[] = [
     free: '爸爸,爸,父亲,老爸,阿爸,爹,老爹,爹爹,阿爹,爹地,爹哋,爸比,粑粑,老豆,老窦,家父,家严,父上,父上大人,老父亲,亲爸,生父,先父,老爷子,baba,laoba',
     owned: '老汉,老汉儿,老子,老头,老头儿,老父,父',
   }),
-  kin('mother|father', { free: '父母,父母亲,爸妈,爹妈,爹娘,双亲,二老,两老,老两口,fumu', owned: '高堂,家长' }, PLURAL),
+  kin(
+    'mother|father',
+    { free: '父母,父母亲,爸妈,爹妈,爹娘,双亲,二老,两老,老两口,fumu', owned: '高堂,家长' },
+    PLURAL,
+  ),
   kin('husband', {
     free: '丈夫,老公,老工,劳公,夫君,外子,相公,laogong,lao gong',
     owned: '先生,男人,当家的,老头子,死鬼,lg,队友,猪队友,官人',
@@ -56,7 +67,11 @@ export const CHINESE_KIN: Listing[] = [
   kin('child.father', { free: viaChild('爸,爸爸,爹') }),
   kin('child.mother', { free: viaChild('妈,妈妈,娘') }),
   kin('spouse', { free: '老伴,老伴儿,那口子', noun: '爱人', owned: '配偶' }),
-  kin('mate', { noun: '伴侣,另一半,对象', free: '枕边人,我家那位,我们家那位,家里那位,屋企嗰位', owned: '恋人,家属,情人' }),
+  kin('mate', {
+    noun: '伴侣,另一半,对象',
+    free: '枕边人,我家那位,我们家那位,家里那位,屋企嗰位',
+    owned: '恋人,家属,情人',
+  }),
   kin('boyfriend', { free: '男朋友,男友,男票,男盆友,未婚夫,nanpengyou', owned: '条仔' }),
   kin('girlfriend', { free: '女朋友,女友,女票,女盆友,未婚妻,nvpengyou', owned: '条女' }),
 
@@ -72,8 +87,15 @@ export const CHINESE_KIN: Listing[] = [
   kin('child', { free: '老三', owned: '三胎' }, { rank: 3 }),
   kin('child', { free: '老四' }, { rank: 4 }),
   kin('child', { free: '老幺,老么,幺儿', owned: '老小' }, { rank: 'last' }),
-  kin('son', { free: '儿子,犬子,阿仔,仔仔,囝囝,儿砸,臭小子,erzi', owned: '仔,儿,小子,男孩,男娃,男宝,公子,小儿' }),
-  kin('daughter', { free: '女儿,闺女,囡囡,阿女,女女,爱女,小棉袄,nver,nuer', owned: '女,囡,姑娘,丫头,千金,女孩,女娃,女宝,小公主,妞', noun: '小女' }),
+  kin('son', {
+    free: '儿子,犬子,阿仔,仔仔,囝囝,儿砸,臭小子,erzi',
+    owned: '仔,儿,小子,男孩,男娃,男宝,公子,小儿',
+  }),
+  kin('daughter', {
+    free: '女儿,闺女,囡囡,阿女,女女,爱女,小棉袄,nver,nuer',
+    owned: '女,囡,姑娘,丫头,千金,女孩,女娃,女宝,小公主,妞',
+    noun: '小女',
+  }),
   kin('son', { free: '长子' }, { rank: 1 }),
   kin('son', { noun: '次子' }, { rank: 2 }),
   kin('son', { free: '细仔,幼子,孻仔' }, { rank: 'last' }),
@@ -84,7 +106,11 @@ export const CHINESE_KIN: Listing[] = [
   kin('older-brother', { free: '哥哥,阿哥,兄长,家兄,胞兄,亲哥,gege', noun: '哥', owned: '老哥,大佬' }),
   kin('older-sister', { free: '姐姐,姊姊,家姐,阿姐,老姐,胞姐,亲姐,jiejie', noun: '姐', owned: '姊' }),
   kin('younger-brother', { free: '弟弟,细佬,舍弟,胞弟,阿弟,亲弟,didi', noun: '弟', owned: '老弟' }),
-  kin('younger-sister', { free: '妹妹,细妹,舍妹,胞妹,阿妹,老妹,老妹儿,亲妹,meimei', noun: '妹', owned: '妹子' }),
+  kin('younger-sister', {
+    free: '妹妹,细妹,舍妹,胞妹,阿妹,老妹,老妹儿,亲妹,meimei',
+    noun: '妹',
+    owned: '妹子',
+  }),
   kin('brother', { owned: '兄弟' }),
   kin('sister', { owned: '姐妹,姊妹' }),
   kin('sibling', { noun: '兄弟姐妹,兄弟姊妹', owned: '手足' }, PLURAL),
@@ -142,7 +168,17 @@ export const CHINESE_KIN: Listing[] = [
   kin('mother.sister.husband', { free: '姨父,姨夫,姨丈' }),
   kin('parent.parent.sister', { free: '姑婆,姨婆,姨奶奶,姨姥姥', owned: '姑奶奶' }),
   kin('parent.parent.brother', { free: '叔公,伯公,舅公,舅爷,舅姥爷' }),
-  ...Object.entries({ 'older-son': '哥,兄', 'younger-son': '弟', 'older-daughter': '姐,姊', 'younger-daughter': '妹', son: '兄弟', daughter: '姐妹', child: '亲', 'son.wife': '嫂,弟媳', 'daughter.husband': '姐夫,妹夫' }).flatMap(([step, words]) => [
+  ...Object.entries({
+    'older-son': '哥,兄',
+    'younger-son': '弟',
+    'older-daughter': '姐,姊',
+    'younger-daughter': '妹',
+    son: '兄弟',
+    daughter: '姐妹',
+    child: '亲',
+    'son.wife': '嫂,弟媳',
+    'daughter.husband': '姐夫,妹夫',
+  }).flatMap(([step, words]) => [
     kin(`father.brother.${step}`, { free: joined('堂', words) }),
     kin(`mother.sibling.${step}|father.sister.${step}`, { free: joined('表', words) }),
   ]),

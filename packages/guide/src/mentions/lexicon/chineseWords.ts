@@ -21,7 +21,10 @@ const IDIOMS = `
   其他,其它,吉他,利他,排他,他乡,他日,自我,忘我,一诺千金,浩然正气,浩然之气,想静静,不成方圆,天圆地方,平平安安,高高兴兴,安安静静,开开心心`;
 
 export const CHINESE_WORDS: Listing[] = [
-  [`我,俺,咱,偶,本人,自己,自家,家里,家中,屋企,wo,wode,${joined('我,俺,咱,我们,咱们,俺们,我哋', '家,家里,屋企')}`, { kind: 'mine' }],
+  [
+    `我,俺,咱,偶,本人,自己,自家,家里,家中,屋企,wo,wode,${joined('我,俺,咱,我们,咱们,俺们,我哋', '家,家里,屋企')}`,
+    { kind: 'mine' },
+  ],
   ['的,嘅,家,家的,家里的,滴,de', { kind: 'genitive' }],
   [STRANGERS, { kind: 'stranger' }],
   [IDIOMS, { kind: 'idiom' }],
@@ -29,7 +32,10 @@ export const CHINESE_WORDS: Listing[] = [
   pronoun('他', { refers: 'one', gender: 'male', canOwn: true }),
   pronoun('她', { refers: 'one', gender: 'female', canOwn: true }),
   pronoun('佢,ta,对方', { refers: 'one', canOwn: true }),
-  pronoun('他们,她们,他俩,她俩,他们俩,她们俩,佢哋,佢地,ta们,兄弟俩,姐妹俩,兄妹俩,姐弟俩,哥俩,姐俩', { refers: 'several', canOwn: true }),
+  pronoun('他们,她们,他俩,她俩,他们俩,她们俩,佢哋,佢地,ta们,兄弟俩,姐妹俩,兄妹俩,姐弟俩,哥俩,姐俩', {
+    refers: 'several',
+    canOwn: true,
+  }),
   pronoun('我们,我俩,我们俩,咱俩,咱们,俺们,我哋', { refers: 'userAndOther', canOwn: true }),
 
   modifier('两个,俩,两位,一对,一双,2个', { plural: true, count: 2 }),
@@ -39,11 +45,21 @@ export const CHINESE_WORDS: Listing[] = [
   modifier('第二个', { rank: 2 }),
   modifier('第三个', { rank: 3 }),
   modifier('最小,最细', { rank: 'last' }),
-  ...Object.entries({ 幼儿园: [3, 6], '小学,一年级,二年级,三年级,四年级,五年级,六年级': [6, 12], '初中,初一,初二,初三': [12, 15], '高中,高一,高二,高三': [15, 18], 大学: [18, 23] } as const).map(([stages, ages]) => modifier(joined('上,读,在上,在读', stages), { ages })),
+  ...Object.entries({
+    幼儿园: [3, 6],
+    '小学,一年级,二年级,三年级,四年级,五年级,六年级': [6, 12],
+    '初中,初一,初二,初三': [12, 15],
+    '高中,高一,高二,高三': [15, 18],
+    大学: [18, 23],
+  } as const).map(([stages, ages]) => modifier(joined('上,读,在上,在读', stages), { ages })),
   modifier('青春期', { ages: [11, 18] }),
   modifier('男,男性', { gender: 'male' }),
   modifier('女性', { gender: 'female' }),
   modifier('前,以前的,之前的,原来的,上一个,上一任', { bond: 'ex' }),
-  modifier('未来,将来的,以后的,理想,理想中,下一个,下一任,命中注定的,命中的,命里的,未出生,肚子里的', { imagined: true }),
-  modifier('个,那个,这个,那位,这位,嗰个,呢个,那,这,一个,一位,有个,有位,有一个,其中一个,亲,亲生,亲爱,唯一,现任,现在的,大学,高中,新,傻,笨,乖'),
+  modifier('未来,将来的,以后的,理想,理想中,下一个,下一任,命中注定的,命中的,命里的,未出生,肚子里的', {
+    imagined: true,
+  }),
+  modifier(
+    '个,那个,这个,那位,这位,嗰个,呢个,那,这,一个,一位,有个,有位,有一个,其中一个,亲,亲生,亲爱,唯一,现任,现在的,大学,高中,新,傻,笨,乖',
+  ),
 ];

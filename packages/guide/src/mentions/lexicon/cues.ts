@@ -5,7 +5,11 @@ import { SURNAMES } from './names';
  * parted by one space, "'s" is a word, other apostrophes are gone (dont), and Chinese has no spaces.
  * Each line of a list is a regular expression.
  */
-const anyOf = (lines: string): string => `(?:${lines.trim().split(/\s*\n\s*/).join('|')})`;
+const anyOf = (lines: string): string =>
+  `(?:${lines
+    .trim()
+    .split(/\s*\n\s*/)
+    .join('|')})`;
 const either = (english: string, chinese: string): string =>
   `(?:${[english && `\\b${anyOf(english)}(?![a-z])`, chinese && anyOf(chinese)].filter(Boolean).join('|')})`;
 
@@ -32,13 +36,23 @@ export const GENERIC_BEFORE = ending(
 
 /** Someone hoped for or lacking, by the kind of tie. */
 export const WISHED_BEFORE = {
-  mate: ending('find|finding|get|want', '(?:找|找到|找不到|揾|揾到|搵|搵到|交|交到|谈|处|娶|娶到|讨|有|没|冇|遇到|遇见|换|克|旺|介绍)(?:一?个)?[好新]?'),
-  child: ending('have|having|want|wanting|without|raising|teaching|teach|work with|good with|like|love', '(?:生|要|怀|怀上|有|没|冇|添|领养|备孕|喜欢|不想带)(?:一?个|几个|第.个)?'),
-  friend: ending('have|find|lose|losing|keep|just|be|stay|few|more', '(?:交|交到|交不到|结交|没有?|冇|缺|做|只是|普通)(?:一?个)?[好新]?'),
+  mate: ending(
+    'find|finding|get|want',
+    '(?:找|找到|找不到|揾|揾到|搵|搵到|交|交到|谈|处|娶|娶到|讨|有|没|冇|遇到|遇见|换|克|旺|介绍)(?:一?个)?[好新]?',
+  ),
+  child: ending(
+    'have|having|want|wanting|without|raising|teaching|teach|work with|good with|like|love',
+    '(?:生|要|怀|怀上|有|没|冇|添|领养|备孕|喜欢|不想带)(?:一?个|几个|第.个)?',
+  ),
+  friend: ending(
+    'have|find|lose|losing|keep|just|be|stay|few|more',
+    '(?:交|交到|交不到|结交|没有?|冇|缺|做|只是|普通)(?:一?个)?[好新]?',
+  ),
 };
 
 /** "I have a son", but not "will I have a son". */
-export const HAVING_BEFORE = /(?:^|\b(?:and|but|so) )(?:i|we|ive|weve)(?: have| got| have got)(?: an?| this)?$|^我们?家?有$/;
+export const HAVING_BEFORE =
+  /(?:^|\b(?:and|but|so) )(?:i|we|ive|weve)(?: have| got| have got)(?: an?| this)?$|^我们?家?有$/;
 export const ARTICLE_BEFORE = ending('the|this|that');
 export const CLIPPED_BEFORE = new RegExp(
   `^$|${
@@ -66,7 +80,9 @@ export const DESCRIPTION_BEFORE = ending(
   `(?:我|我家|俺)(?:那|这|嗰).{1,12}|我.{0,8}(?:在|上|读|刚).{1,8}
    岁|岁半|个月|年级|幼儿园|小学|[初高][中一二三]|大[学一二三四]|青春期|叛逆期?|退休|毕业|去世|过世|已故|年迈|年幼|生病|怀孕|远嫁|异地|多年|[0-9一二两三四五六七八九十]年|老家|国外|外地|可爱|可怜|调皮|固执|强势|不争气|不听话|新来|身边`,
 );
-export const NAMED_OWNER_BEFORE = new RegExp(`(?:[${SURNAMES}][\\u4e00-\\u9fff]{1,2}|[老小阿][\\u4e00-\\u9fff]|[a-z]|人|里|中|属.)$`);
+export const NAMED_OWNER_BEFORE = new RegExp(
+  `(?:[${SURNAMES}][\\u4e00-\\u9fff]{1,2}|[老小阿][\\u4e00-\\u9fff]|[a-z]|人|里|中|属.)$`,
+);
 export const FAMILIAR_NAME = `[老小阿][${SURNAMES}]`;
 
 export const NEGATION_BEFORE = ending(
@@ -91,20 +107,27 @@ export const NEGATION_AROUND = [
   [ending('', '[不唔]关'), opening('', '的?事')],
 ] as const;
 /** A negation that is itself denied or doubted leaves the person in: 要不是我妈, 除了我妈还有. */
-export const FALSE_NEGATION_BEFORE = ending('', '(?:要|若|如果|难道|岂|还|莫)不是|(?:[他她佢]|从来?|都|也|总|老是)(?:不|没)[看问提说]');
+export const FALSE_NEGATION_BEFORE = ending(
+  '',
+  '(?:要|若|如果|难道|岂|还|莫)不是|(?:[他她佢]|从来?|都|也|总|老是)(?:不|没)[看问提说]',
+);
 export const FALSE_NEGATION_AFTER = opening('', '.{0,12}[吗嘛]$|(?:以外|之外|外)?(?:还|也)');
 
 const SLIP = either(
   'no+|wait|sorry|oops|actually|i mean|i meant|(?:or )?rather|make that|scratch that|correction|my bad|typo',
   '不对|不是|不+|错了|[说打写搞]错了?|[讲打]错咗?|唔系|唔啱|我是说|我说的是|应该是|口误|算了',
 );
-const FILLER = either('oh|um+|er+|uh|hm+|just|its|it is|lets do|do', '[哦噢啊呃额哎嗯呀是系]|还是|先|看看?|看下');
+const FILLER = either(
+  'oh|um+|er+|uh|hm+|just|its|it is|lets do|do',
+  '[哦噢啊呃额哎嗯呀是系]|还是|先|看看?|看下',
+);
 /** All that stands between two people when the second replaces the first. */
 export const CORRECTION_BETWEEN = new RegExp(
   `^(?:(?:'s [a-z]+|的[^,.]{1,4}) ?[,.])?(?:[ ,.]|${FILLER}){0,6}${SLIP}(?:[ ,.]|${FILLER}|${SLIP}){0,10}$`,
 );
 export const LIST_BETWEEN = exactly('and|or|nor|vs|versus|plus', '[和跟与同及或]|还有|以及|同埋|还是');
-export const SAME_PERSON_BETWEEN = /^(?:,|is|'s|, (?:who|that|she|he) (?:is|'s)|,? ?(?:called|named)|是|就是|系|叫|名叫)?$/;
+export const SAME_PERSON_BETWEEN =
+  /^(?:,|is|'s|, (?:who|that|she|he) (?:is|'s)|,? ?(?:called|named)|是|就是|系|叫|名叫)?$/;
 /** "She thinks she's my mother" likens someone to a relative. */
 export const LIKENESS_BEFORE = ending(
   `(?:thinks?|like|as if|though) (?:s?he (?:'s|is|was|were)|s?hes|youre|im)|(?:im|i am|i was|am i|youre|you are)(?: not| always| just)?(?: the)?|(?:as|being) the|(?:treats? me|treating me) (?:like|as)`,
@@ -128,5 +151,8 @@ export const NO_NOUN_AFTER = new RegExp(
 export const CANTONESE = holding('', '[嘅唔佢咗喺冇咩啲哋嚟㗎]|点样|点解|成日');
 
 /** 他妈的 swears, but 他妈的八字 is his mother's chart. */
-export const SWEARING = opening('', '他?妈的(?!八字|命|运|性格|脾气|身体|生日|五行|日主|事|话|意思|态度|想法|关系|流年|[爸妈哥姐弟妹])');
+export const SWEARING = opening(
+  '',
+  '他?妈的(?!八字|命|运|性格|脾气|身体|生日|五行|日主|事|话|意思|态度|想法|关系|流年|[爸妈哥姐弟妹])',
+);
 export const SWEARING_BEFORE = ending('', '[真太我你]');

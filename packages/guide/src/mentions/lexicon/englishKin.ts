@@ -2,8 +2,10 @@ import { joined, kin, PLURAL, type Listing } from './entry';
 
 const MOTHER = 'mother, mum, mom, mam, mama, mommy, mummy';
 const FATHER = 'father, dad, papa, daddy';
-const GRANDMOTHER = 'grandmother, grandma, granny, grannie, gran, nan, nana, nanna, grandmum, grandmom, gramma, grammy, granma, grandmama, grand mother';
-const GRANDFATHER = 'grandfather, grandpa, grandad, granddad, gramps, grampa, granpa, grandpop, granda, grandpapa, granddaddy, grand father';
+const GRANDMOTHER =
+  'grandmother, grandma, granny, grannie, gran, nan, nana, nanna, grandmum, grandmom, gramma, grammy, granma, grandmama, grand mother';
+const GRANDFATHER =
+  'grandfather, grandpa, grandad, granddad, gramps, grampa, granpa, grandpop, granda, grandpapa, granddaddy, grand father';
 const inLaw = (words: string): string => joined(words, 'in law, inlaw', ' ');
 
 /** Regular plurals and possessives without an apostrophe are worked out, not listed. */
@@ -13,15 +15,24 @@ export const ENGLISH_KIN: Listing[] = [
     noun: 'mother, ma',
     owned: 'old dear, old lady, mater, moms, mami, mothr',
   }),
-  kin('father', { free: 'dad, daddy, papa, poppa, dada, appa', noun: 'father, pops', household: 'old man', owned: 'pa, pop, da, pater, papi, old fella' }),
+  kin('father', {
+    free: 'dad, daddy, papa, poppa, dada, appa',
+    noun: 'father, pops',
+    household: 'old man',
+    owned: 'pa, pop, da, pater, papi, old fella',
+  }),
   kin('parent', { owned: 'parent' }),
   kin('mother|father', { noun: 'parents', owned: 'folks, rents, olds, parentals, old folks' }, PLURAL),
   kin('husband', { household: 'hubby, hubbie, hubs, hubster, dh', noun: 'husband', owned: 'man i married' }),
-  kin('wife', { household: 'wifey, wifie, missus, missis, wife', owned: 'mrs, dw, good lady, woman i married' }),
+  kin('wife', {
+    household: 'wifey, wifie, missus, missis, wife',
+    owned: 'mrs, dw, good lady, woman i married',
+  }),
   kin('spouse', { noun: 'spouse' }),
   kin('mate', {
     noun: 'partner',
-    owned: 'other half, better half, significant other, life partner, so, oh, sweetheart, lover, bae, boo, sweetie',
+    owned:
+      'other half, better half, significant other, life partner, so, oh, sweetheart, lover, bae, boo, sweetie',
   }),
   kin('male-mate', { owned: 'man, fella, guy, bloke' }),
   kin('female-mate', { owned: 'lady, woman' }),
@@ -33,7 +44,11 @@ export const ENGLISH_KIN: Listing[] = [
   kin('child', { household: 'toddler, preschooler' }, { ages: [0, 4] }),
   kin('child', { owned: 'tween, preteen' }, { ages: [9, 12] }),
   kin('child', { owned: 'teen, teenager' }, { ages: [13, 19] }),
-  kin('child', { household: 'kids, kiddos, kiddies, children, little ones, littles', owned: 'babies, brood' }, PLURAL),
+  kin(
+    'child',
+    { household: 'kids, kiddos, kiddies, children, little ones, littles', owned: 'babies, brood' },
+    PLURAL,
+  ),
   kin('child', { household: 'twins' }, { plural: true, twin: true }),
   kin('child', { noun: 'firstborn', owned: 'first born' }, { rank: 1 }),
   kin('child', { owned: 'second born, secondborn' }, { rank: 2 }),
@@ -90,8 +105,18 @@ export const ENGLISH_KIN: Listing[] = [
   kin('sibling.daughter|mate.sibling.daughter', { noun: 'niece' }),
 
   ...(['step', 'god'] as const).flatMap((bond) =>
-    Object.entries({ mother: MOTHER, father: FATHER, parent: 'parent', son: 'son', daughter: 'daughter', child: 'child, kid', brother: 'brother, bro', sister: 'sister, sis' })
-      .map(([step, words]) => kin(`${bond}-${step}`, { noun: `${joined(bond, words)}, ${joined(bond, words, ' ')}` })),
+    Object.entries({
+      mother: MOTHER,
+      father: FATHER,
+      parent: 'parent',
+      son: 'son',
+      daughter: 'daughter',
+      child: 'child, kid',
+      brother: 'brother, bro',
+      sister: 'sister, sis',
+    }).map(([step, words]) =>
+      kin(`${bond}-${step}`, { noun: `${joined(bond, words)}, ${joined(bond, words, ' ')}` }),
+    ),
   ),
   kin('step-child', { noun: 'stepchildren, step children' }, PLURAL),
   kin('ex-mate', { household: 'ex', owned: 'old flame, first love' }),
@@ -101,8 +126,14 @@ export const ENGLISH_KIN: Listing[] = [
   kin('friend', { owned: 'oldest friend' }),
   kin('classmate', { owned: 'classmate, schoolmate' }),
   kin('roommate', { owned: 'roommate, room mate, flatmate, housemate, roomie' }),
-  kin('colleague', { noun: 'colleague, coworker, co worker, workmate, collegue', owned: 'teammate, team mate, work mate, work friend, work wife, work husband, officemate' }),
-  kin('boss', { household: 'boss', owned: 'manager, line manager, supervisor, team lead, team leader, employer, gaffer' }),
+  kin('colleague', {
+    noun: 'colleague, coworker, co worker, workmate, collegue',
+    owned: 'teammate, team mate, work mate, work friend, work wife, work husband, officemate',
+  }),
+  kin('boss', {
+    household: 'boss',
+    owned: 'manager, line manager, supervisor, team lead, team leader, employer, gaffer',
+  }),
   kin('report', { owned: 'direct report, assistant, employee, intern, subordinate' }),
   kin('cofounder', { owned: 'business partner, cofounder, co founder, work partner' }),
   kin('teacher', { owned: 'teacher, tutor, professor' }),
@@ -112,7 +143,11 @@ export const ENGLISH_KIN: Listing[] = [
   kin('client', { owned: 'client, customer' }),
   kin('landlord', { owned: 'landlord, landlady' }),
 
-  kin('', { household: 'older one, elder one, oldest one, eldest one, big one, eldest, oldest' }, { rank: 1 }),
+  kin(
+    '',
+    { household: 'older one, elder one, oldest one, eldest one, big one, eldest, oldest' },
+    { rank: 1 },
+  ),
   kin('', { household: 'younger one, youngest one, small one, youngest, littlest' }, { rank: 'last' }),
   kin('', { household: 'middle one' }, { rank: 'middle' }),
   kin('', { household: 'other one' }, { other: true }),

@@ -42,7 +42,9 @@ export const ENGLISH_WORDS: Listing[] = [
   modifier('older, elder, big, bigger', { seniority: 'older' }),
   modifier('younger, smaller', { seniority: 'younger' }),
   modifier('little, lil, wee', { junior: true }),
-  ...['first, 1st', 'second, 2nd', 'third, 3rd', 'fourth, 4th', 'fifth, 5th'].map((words, at) => modifier(words, { rank: at + 1 })),
+  ...['first, 1st', 'second, 2nd', 'third, 3rd', 'fourth, 4th', 'fifth, 5th'].map((words, at) =>
+    modifier(words, { rank: at + 1 }),
+  ),
   modifier('teenage, teenaged', { ages: [13, 19] }),
   modifier('middle', { rank: 'middle' }),
   modifier('both, two, 2', { plural: true, count: 2 }),
@@ -53,7 +55,9 @@ export const ENGLISH_WORDS: Listing[] = [
   modifier('male', { gender: 'male' }),
   modifier('former, previous', { bond: 'ex' }),
   modifier('foster, adoptive', { bond: 'foster' }),
-  modifier('future, next, ideal, dream, potential, unborn, imaginary, hypothetical, eventual, inner', { imagined: true }),
+  modifier('future, next, ideal, dream, potential, unborn, imaginary, hypothetical, eventual, inner', {
+    imagined: true,
+  }),
   modifier(`own, dear, dearest, darling, beloved, lovely, sweet, poor, late, old, elderly, aging, ageing, young, new, only
     adult, grown, grown up, half, biological, birth, adopted, current, estranged, close, good, childhood
     stubborn, crazy, annoying, amazing, wonderful, lazy, difficult, toxic, useless, bloody, damn, stupid, favourite, favorite`),

@@ -54,13 +54,20 @@ export type Listing = readonly [words: string, entry: Entry];
 
 export const spellingsIn = (words: string): string[] => words.trim().split(/\s*[,\n]\s*/);
 
-export const kin = (notation: string, words: Partial<Record<Usage, string>>, traits: Traits = {}): Listing[] =>
+export const kin = (
+  notation: string,
+  words: Partial<Record<Usage, string>>,
+  traits: Traits = {},
+): Listing[] =>
   (Object.entries(words) as [Usage, string][]).map(([usage, spellings]) => [
     spellings,
     { kind: 'kin', paths: notation ? parsePaths(notation) : [], usage, traits },
   ]);
 
-export const modifier = (words: string, traits: Traits = {}): Listing => [words, { kind: 'modifier', traits }];
+export const modifier = (words: string, traits: Traits = {}): Listing => [
+  words,
+  { kind: 'modifier', traits },
+];
 
 export const pronoun = (words: string, meaning: Omit<PronounEntry, 'kind'>): Listing => [
   words,

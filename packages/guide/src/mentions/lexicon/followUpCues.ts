@@ -20,7 +20,7 @@ export const GENERAL_QUESTION = holding(
 );
 
 export const SMALL_TALK = opening(
-  '(?:(?:ok|okay|great|lovely|cool|got it|perfect)[ ,.]*)?(?:thanks|thank you|thx|ty|cheers|bye|goodbye|good (?:night|morning|evening)|goodnight|hello|hi|hey|thats all|that \'s all)',
+  "(?:(?:ok|okay|great|lovely|cool|got it|perfect)[ ,.]*)?(?:thanks|thank you|thx|ty|cheers|bye|goodbye|good (?:night|morning|evening)|goodnight|hello|hi|hey|thats all|that 's all)",
   '(?:(?:好的?|嗯+|明白了?|知道了)[,.]?)?(?:谢谢|多谢|感谢|谢啦|唔该|再见|拜拜|晚安|你好|早上好|早晨)',
 );
 
@@ -43,4 +43,7 @@ export const PAIRED_BETWEEN = exactly(
 );
 
 /** After thanks, the talk goes on only if something more is asked. */
-export const ASKS_MORE = holding('what about|how about|and (?:in|next|for)|what (?:should|can) i|why|when', '呢|怎么|为什么|什么时候');
+export const ASKS_MORE = holding(
+  'what about|how about|and (?:in|next|for)|what (?:should|can) i|why|when',
+  '呢|怎么|为什么|什么时候',
+);

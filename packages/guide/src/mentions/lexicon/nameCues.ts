@@ -36,8 +36,13 @@ export const PERSON_AFTER = opening(
 );
 
 /** "What about May?" can be a person or a month. */
-export const BARE_ASKING_BEFORE = ending('^(?:and|(?:and |what |how )+about|no|not|just|now|only|sorry)', '^(?:那|咁|是|不是)');
-export const ANOTHER_BEFORE = ending('another|different|saint|st|(?:guy|girl|man|woman|someone|dog|cat) (?:called|named)');
+export const BARE_ASKING_BEFORE = ending(
+  '^(?:and|(?:and |what |how )+about|no|not|just|now|only|sorry)',
+  '^(?:那|咁|是|不是)',
+);
+export const ANOTHER_BEFORE = ending(
+  'another|different|saint|st|(?:guy|girl|man|woman|someone|dog|cat) (?:called|named)',
+);
 /** Capitalised words that follow a name or a kin word without being a name. */
 export const NOT_A_SURNAME = opening(
   `i|im|ive|id|ill|a|is|was|has|does|will|and|or|but|the|ok|yin|yang|wood|fire|earth|metal|water|day|bazi|ba|zi|qi|chinese|feng|luck|seven|direct|indirect

@@ -7,7 +7,9 @@ export const DOUBLE_SURNAMES = /^(?:欧阳|司马|上官|诸葛|司徒|东方|�
 
 /** Names that also name a time. */
 export const CALENDAR_NAMES = new Set(
-  spellingsIn('january, jan, march, april, may, june, jun, july, august, summer, autumn, winter, spring, dawn, eve, sunday, tuesday, wednesday'),
+  spellingsIn(
+    'january, jan, march, april, may, june, jun, july, august, summer, autumn, winter, spring, dawn, eve, sunday, tuesday, wednesday',
+  ),
 );
 
 /** Names that are also everyday words, and so need the sentence to show that a person is meant. */
@@ -44,5 +46,7 @@ export const NOT_SLIPS = new Set(
 export const HONORIFICS = spellingsIn('mr, mrs, ms, dr, prof');
 export const SURNAME_TITLES = spellingsIn('总,哥,姐,老师,经理,主任,老板');
 export const PINYIN_SURNAMES = new Set(
-  spellingsIn('wang, li, zhang, liu, chen, yang, huang, zhao, wu, zhou, xu, sun, zhu, hu, guo, lin, luo, zheng, liang, xie, tang, gao, wong, chan, cheung, leung, lau, ng, tan, lim'),
+  spellingsIn(
+    'wang, li, zhang, liu, chen, yang, huang, zhao, wu, zhou, xu, sun, zhu, hu, guo, lin, luo, zheng, liang, xie, tang, gao, wong, chan, cheung, leung, lau, ng, tan, lim',
+  ),
 );

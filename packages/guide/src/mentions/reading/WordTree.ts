@@ -27,7 +27,8 @@ export class WordTree<Value> {
   }
 
   get(...words: string[]): Value | undefined {
-    return words.reduce<Branching<Value> | undefined>((node, word) => node?.next?.get(word), this.root)?.value;
+    return words.reduce<Branching<Value> | undefined>((node, word) => node?.next?.get(word), this.root)
+      ?.value;
   }
 
   longestAt(units: readonly Unit[], from: number): WordMatch<Value> | undefined {

@@ -29,12 +29,15 @@ type Verdict = 'person' | 'doubtful' | 'word';
 /** A capital letter means something only inside a sentence that is not All In Title Case. */
 function standsOut({ units }: Passage, at: number): boolean {
   const neighbours = units.slice(Math.max(0, at - 3), at + 4);
-  const isTitleCase = neighbours.length > 3 && neighbours.every((unit) => unit.isCapitalised || unit.text.length < 3);
+  const isTitleCase =
+    neighbours.length > 3 && neighbours.every((unit) => unit.isCapitalised || unit.text.length < 3);
   return at > 0 && units[at - 1]?.text !== '.' && units[at]?.isCapitalised === true && !isTitleCase;
 }
 
 export const isUnknownNameAt = (passage: Passage, at: number): boolean =>
-  passage.units[at]?.isCapitalised === true && standsOut(passage, at) && !cue.NOT_A_SURNAME.test(passage.wordAt(at));
+  passage.units[at]?.isCapitalised === true &&
+  standsOut(passage, at) &&
+  !cue.NOT_A_SURNAME.test(passage.wordAt(at));
 
 function judgeChineseWord(before: string, after: string): Verdict {
   if (cue.WORD_BEFORE.test(before) && !cue.PERSON_BEFORE.test(before)) return 'word';
@@ -49,8 +52,14 @@ function judgeEverydayWord(passage: Passage, { from, to }: Stretch, word: string
   if (passage.isChineseAt(from)) return judgeChineseWord(before, after);
   if (passage.isChineseAt(from - 1) || passage.isChineseAt(to)) return 'person';
   const isPossessive = after.startsWith("'s");
-  if (CALENDAR_NAMES.has(word) && !isPossessive && (cue.TIME_BEFORE.test(before) || cue.TIME_AFTER.test(after))) return 'word';
-  if (standsOut(passage, from)) return cue.NOT_A_NAME_ALONE.test(passage.between(from - 1, to + 1)) ? 'word' : 'person';
+  if (
+    CALENDAR_NAMES.has(word) &&
+    !isPossessive &&
+    (cue.TIME_BEFORE.test(before) || cue.TIME_AFTER.test(after))
+  )
+    return 'word';
+  if (standsOut(passage, from))
+    return cue.NOT_A_NAME_ALONE.test(passage.between(from - 1, to + 1)) ? 'word' : 'person';
   if (cue.WORD_BEFORE.test(before)) return 'word';
   if (isPossessive || cue.PERSON_BEFORE.test(before)) return 'person';
   if (cue.WORD_AFTER.test(after)) return 'word';
@@ -64,7 +73,10 @@ function isListedWithName(passage: Passage, { from, to }: Stretch, names: NameBo
   const partner = isAnd(to) ? to + 1 : isAnd(from - 1) ? from - 2 : -1;
   if (!names.tree.longestAt(passage.units, partner)) return false;
   const words = [from, partner].map((at) => passage.wordAt(at));
-  return !words.every((word) => CALENDAR_NAMES.has(word)) && cue.SUBJECT_BEFORE.test(passage.before(Math.min(from, partner)));
+  return (
+    !words.every((word) => CALENDAR_NAMES.has(word)) &&
+    cue.SUBJECT_BEFORE.test(passage.before(Math.min(from, partner)))
+  );
 }
 
 function judge(passage: Passage, stretch: Stretch, hasAddedS: boolean, names: NameBook): Verdict {
@@ -83,18 +95,30 @@ function misspeltNameAt(passage: Passage, from: number, names: NameBook): NameTo
   const ids = slip && names.tree.get(slip.word)?.ids;
   if (!slip || !ids || EVERYDAY_NAMES.has(slip.word) || NOT_SLIPS.has(unit.text)) return undefined;
   if (slip.kind !== 'swapped' && !isUnknownNameAt(passage, from)) return undefined;
-  return { from, to: from + 1, meaning: { kind: 'name', ids, isSure: slip.kind !== 'changed' && !slip.isAtEnd } };
+  return {
+    from,
+    to: from + 1,
+    meaning: { kind: 'name', ids, isSure: slip.kind !== 'changed' && !slip.isAtEnd },
+  };
 }
 
 /** The name that starts here, unless a longer known word does. */
-export function nameAt(passage: Passage, from: number, names: NameBook, knownTo: number): NameToken | undefined {
+export function nameAt(
+  passage: Passage,
+  from: number,
+  names: NameBook,
+  knownTo: number,
+): NameToken | undefined {
   const match = names.tree.longestAt(passage.units, from);
   if (!match) return knownTo > from ? undefined : misspeltNameAt(passage, from, names);
   const { value, to, hasAddedS } = match;
   const verdict = to < knownTo ? 'word' : judge(passage, { from, to }, hasAddedS, names);
   if (verdict === 'word') return undefined;
   const hasOtherSurname =
-    !passage.isChineseAt(from) && isUnknownNameAt(passage, to) && !names.tree.longestAt(passage.units, to) && !vocabulary().entries.get(passage.wordAt(to));
+    !passage.isChineseAt(from) &&
+    isUnknownNameAt(passage, to) &&
+    !names.tree.longestAt(passage.units, to) &&
+    !vocabulary().entries.get(passage.wordAt(to));
   if (hasOtherSurname && value.form !== 'saved') return { from, to: to + 1, meaning: { kind: 'stranger' } };
   if (cue.ANOTHER_BEFORE.test(passage.before(from))) return { from, to, meaning: { kind: 'stranger' } };
   const isSure = verdict === 'person' && value.form !== 'guess' && !hasOtherSurname;

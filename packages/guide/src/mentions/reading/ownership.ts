@@ -24,14 +24,18 @@ function ownerBeforeGenitive(before: string): Ownership {
 export function ownershipOf(passage: Passage, term: Term): Ownership {
   const before = passage.before(term.from);
   const after = passage.after(term.to);
-  if (/^of (?:mine|ours)\b/.test(after) || cue.HAVING_BEFORE.test(before)) return term.usage === 'owned' && !term.traits.count && !after.startsWith('of') ? 'unclear' : 'mine';
+  if (/^of (?:mine|ours)\b/.test(after) || cue.HAVING_BEFORE.test(before))
+    return term.usage === 'owned' && !term.traits.count && !after.startsWith('of') ? 'unclear' : 'mine';
   if (cue.GENERIC_BEFORE.test(before) || isWishedFor(term, before)) return 'nobody';
-  if (term.usage === 'owned') return term.traits.count && cue.CLIPPED_BEFORE.test(before) ? 'mine' : 'unclear';
+  if (term.usage === 'owned')
+    return term.traits.count && cue.CLIPPED_BEFORE.test(before) ? 'mine' : 'unclear';
   if (cue.CONTRACTION_BEFORE.test(before)) return 'mine';
   if (cue.OWNER_BEFORE.test(before)) return ownerBeforeGenitive(before);
   if (term.usage === 'free') return 'mine';
   if (/^of\b/.test(after)) return 'stranger';
-  const isSingledOut = Boolean(term.traits.count ?? term.traits.rank ?? term.traits.seniority ?? term.traits.other);
+  const isSingledOut = Boolean(
+    term.traits.count ?? term.traits.rank ?? term.traits.seniority ?? term.traits.other,
+  );
   if (cue.ARTICLE_BEFORE.test(before)) return term.usage === 'household' || isSingledOut ? 'mine' : 'unclear';
   const isGeneralPlural = term.traits.plural && !isSingledOut && !/^$|\band$/.test(before);
   return cue.CLIPPED_BEFORE.test(before) && !isGeneralPlural ? 'mine' : 'unclear';
@@ -44,7 +48,11 @@ export function isFigurative(passage: Passage, phrase: Phrase): boolean {
   const words = passage.between(phrase.from, phrase.to);
   if (phrase.terms.some((term) => term.traits.imagined)) return true;
   if (cue.LIKENESS_BEFORE.test(passage.before(phrase.from))) return true;
-  if (cue.SWEARING.test(words + after) || (words === '他妈' && cue.SWEARING_BEFORE.test(passage.before(phrase.from)))) return true;
+  if (
+    cue.SWEARING.test(words + after) ||
+    (words === '他妈' && cue.SWEARING_BEFORE.test(passage.before(phrase.from)))
+  )
+    return true;
   const mayDescribeNoun = last?.paths.length === 0 && !/(?:one|那个|my eldest|my youngest)$/.test(words);
   return mayDescribeNoun && !cue.NO_NOUN_AFTER.test(after) && !PERSON_AFTER.test(after);
 }

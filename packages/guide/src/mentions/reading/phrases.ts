@@ -21,7 +21,8 @@ function rootOf({ meaning }: Token): Root | undefined {
 
 /** 's and 的, and what Chinese puts in their place: 媳妇她爸, 老公个阿妈, 同事家里孩子. */
 const isLinkWord = (passage: Passage, token: Token): boolean =>
-  token.meaning.kind === 'genitive' || /^(?:[他她佢个]|家里|自己)$/.test(passage.between(token.from, token.to));
+  token.meaning.kind === 'genitive' ||
+  /^(?:[他她佢个]|家里|自己)$/.test(passage.between(token.from, token.to));
 
 function canFollowUnlinked(passage: Passage, phrase: Phrase, last: Token | undefined, term: Term): boolean {
   const owner = phrase.terms.at(-1);
@@ -34,17 +35,25 @@ function canFollowUnlinked(passage: Passage, phrase: Phrase, last: Token | undef
 
 /** Adds terms to a phrase for as long as they follow on. Returns the index of the first token left over. */
 function extendChain(passage: Passage, tokens: readonly Token[], start: number, phrase: Phrase): number {
-  for (let index = start; ; ) {
+  for (let index = start; ;) {
     let next = index;
     let from = phrase.to;
     const hasBegun = phrase.to > phrase.from;
-    for (let link = tokens[next]; hasBegun && link?.from === from && next < index + 2 && isLinkWord(passage, link); link = tokens[next]) {
+    for (
+      let link = tokens[next];
+      hasBegun && link?.from === from && next < index + 2 && isLinkWord(passage, link);
+      link = tokens[next]
+    ) {
       from = link.to;
       next += 1;
     }
     const isLinked = next > index && !(phrase.root.kind === 'pronoun' && !phrase.root.canOwn);
     const found = termAt(passage, tokens, next, from);
-    if (!found || !(isLinked || canFollowUnlinked(passage, phrase, hasBegun ? tokens[index - 1] : undefined, found.term))) return index;
+    if (
+      !found ||
+      !(isLinked || canFollowUnlinked(passage, phrase, hasBegun ? tokens[index - 1] : undefined, found.term))
+    )
+      return index;
     phrase.terms.push(found.term);
     phrase.to = found.term.to;
     index = found.next;
@@ -57,7 +66,8 @@ function withOfChainsTurned(passage: Passage, phrases: readonly Phrase[]): Phras
   for (const phrase of phrases) {
     const last = turned.at(-1);
     const [term] = last?.terms ?? [];
-    const isOwned = last?.root.kind === 'unstated' && last.to + 1 === phrase.from && passage.wordAt(last.to) === 'of';
+    const isOwned =
+      last?.root.kind === 'unstated' && last.to + 1 === phrase.from && passage.wordAt(last.to) === 'of';
     if (isOwned && term?.paths.length === 0) turned.pop();
     if (isOwned && term?.paths.length && term.usage !== 'free')
       turned.splice(-1, 1, { ...phrase, terms: [...phrase.terms, ...last.terms] });
@@ -73,7 +83,13 @@ export function phrasesOf(passage: Passage, names?: NameBook): Phrase[] {
   for (let token = tokens[0]; token; token = tokens[index]) {
     const root = rootOf(token);
     const rootTo = root ? token.to : token.from;
-    const phrase: Phrase = { from: token.from, to: rootTo, rootTo, root: root ?? { kind: 'unstated' }, terms: [] };
+    const phrase: Phrase = {
+      from: token.from,
+      to: rootTo,
+      rootTo,
+      root: root ?? { kind: 'unstated' },
+      terms: [],
+    };
     index = Math.max(index + 1, extendChain(passage, tokens, root ? index + 1 : index, phrase));
     if (phrase.terms.length > 0 || (root && root.kind !== 'mine')) phrases.push(phrase);
   }

@@ -9,7 +9,8 @@ function slipBetween(typed: string, word: string): Slip | undefined {
   let at = 0;
   while (at < word.length && typed[at] === word[at]) at += 1;
   const isAtEnd = at >= Math.max(typed.length, word.length) - 1;
-  const restsMatch = (inTyped: number, inWord: number): boolean => typed.slice(at + inTyped) === word.slice(at + inWord);
+  const restsMatch = (inTyped: number, inWord: number): boolean =>
+    typed.slice(at + inTyped) === word.slice(at + inWord);
   if (typed.length < word.length) return restsMatch(0, 1) ? { word, kind: 'dropped', isAtEnd } : undefined;
   if (typed.length > word.length) return restsMatch(1, 0) ? { word, kind: 'added', isAtEnd } : undefined;
   if (restsMatch(1, 1)) return { word, kind: 'changed', isAtEnd };
@@ -23,7 +24,8 @@ export type SlipFinder = (typed: string) => Slip | undefined;
 export function slipFinder(words: Iterable<string>): SlipFinder {
   const byInitial = new Map<string, Set<string>>();
   for (const word of words) {
-    if (/^[a-z]{4,}$/.test(word)) byInitial.set(word.charAt(0), (byInitial.get(word.charAt(0)) ?? new Set<string>()).add(word));
+    if (/^[a-z]{4,}$/.test(word))
+      byInitial.set(word.charAt(0), (byInitial.get(word.charAt(0)) ?? new Set<string>()).add(word));
   }
   return (typed) => {
     if (typed.length < 4) return undefined;

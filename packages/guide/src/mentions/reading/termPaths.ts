@@ -8,7 +8,9 @@ function onSide(paths: Path[], after: string): Path[] {
   const side = SIDE_AFTER.exec(after);
   if (!side) return paths;
   const gender = side[1] ? 'female' : 'male';
-  return paths.flatMap(([first, ...rest]) => (first?.link === 'parent' && agree(first.gender, gender) ? [[{ ...first, gender }, ...rest]] : []));
+  return paths.flatMap(([first, ...rest]) =>
+    first?.link === 'parent' && agree(first.gender, gender) ? [[{ ...first, gender }, ...rest]] : [],
+  );
 }
 
 /** A term's paths, made as exact as the words around it allow. */
@@ -16,7 +18,11 @@ export function pathsOfTerm(passage: Passage, { paths, traits, to }: Term): Path
   const { gender, bond } = traits;
   const seniority = traits.seniority ?? (traits.junior ? 'younger' : undefined);
   const described = paths.map((path) =>
-    withLast(path, { ...(gender && { gender }), ...(bond && { bond }), ...(seniority && isSiblingOrCousin(path) && { seniority }) }),
+    withLast(path, {
+      ...(gender && { gender }),
+      ...(bond && { bond }),
+      ...(seniority && isSiblingOrCousin(path) && { seniority }),
+    }),
   );
   return onSide(described, passage.after(to));
 }

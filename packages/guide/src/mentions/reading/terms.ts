@@ -34,7 +34,12 @@ function isPluralHere(passage: Passage, token: Token, usage: Usage): boolean {
 }
 
 /** Reads the term whose first token is at `index` and whose words begin at unit `from`. */
-export function termAt(passage: Passage, tokens: readonly Token[], index: number, from: number): { term: Term; next: number } | undefined {
+export function termAt(
+  passage: Passage,
+  tokens: readonly Token[],
+  index: number,
+  from: number,
+): { term: Term; next: number } | undefined {
   let traits: Traits = {};
   let end = from;
   for (let at = index; at <= index + MOST_MODIFIERS; at += 1) {
@@ -42,7 +47,11 @@ export function termAt(passage: Passage, tokens: readonly Token[], index: number
     if (!token) return undefined;
     const { meaning, to, hasAddedS = false } = token;
     const isLoose = token.from > end;
-    if (isLoose && !(/^(?:my|our|his)$/.test(passage.wordAt(from - 1)) && areAdjectives(passage, end, token.from))) return undefined;
+    if (
+      isLoose &&
+      !(/^(?:my|our|his)$/.test(passage.wordAt(from - 1)) && areAdjectives(passage, end, token.from))
+    )
+      return undefined;
     const described = describingTraits(token, tokens[at + 1]);
     end = to;
     if (described) traits = { ...traits, ...described };
@@ -52,17 +61,27 @@ export function termAt(passage: Passage, tokens: readonly Token[], index: number
       const { paths, usage } = meaning;
       traits = { ...meaning.traits, ...(isPluralHere(passage, token, usage) && { plural: true }), ...traits };
       return { term: { from, to, paths, usage, traits, head: token, hasAddedS }, next: at + 1 };
-    } else if (meaning.kind !== 'genitive' || at === index || !passage.isChineseAt(token.from)) return undefined;
+    } else if (meaning.kind !== 'genitive' || at === index || !passage.isChineseAt(token.from))
+      return undefined;
   }
   return undefined;
 }
 
-const CHAINING_PAIRS = new Set(['mate.parent', 'mate.sibling', 'child.parent', 'child.mate', 'sibling.mate', 'sibling.child']);
+const CHAINING_PAIRS = new Set([
+  'mate.parent',
+  'mate.sibling',
+  'child.parent',
+  'child.mate',
+  'sibling.mate',
+  'sibling.child',
+]);
 
 /** With no 的 between them, 老公妈妈 is one person but 老婆孩子 and 爸爸妈妈 are lists. */
 export function formsChain(owner: Term, relative: Term): boolean {
   const [first = []] = owner.paths;
   const [second = []] = relative.paths;
   if (!isFamily(first) || !isFamily(second)) return isFamily(first) !== isFamily(second);
-  return !relative.traits.plural || first.at(-1)?.link === 'mate' ? CHAINING_PAIRS.has(`${first.at(-1)?.link}.${second[0]?.link}`) : false;
+  return !relative.traits.plural || first.at(-1)?.link === 'mate'
+    ? CHAINING_PAIRS.has(`${first.at(-1)?.link}.${second[0]?.link}`)
+    : false;
 }

@@ -25,7 +25,12 @@ function ageToken(passage: Passage, from: number): Token | undefined {
   const traits: Traits = { ages: [found.age, found.age] };
   return passage.isChineseAt(found.to - 1)
     ? { from, to: found.to, meaning: { kind: 'modifier', traits } }
-    : { from, to: found.to, meaning: { kind: 'kin', paths: CHILD, usage: 'household', traits }, describes: traits };
+    : {
+        from,
+        to: found.to,
+        meaning: { kind: 'kin', paths: CHILD, usage: 'household', traits },
+        describes: traits,
+      };
 }
 
 function misspeltKinAt({ units }: Passage, from: number): WordMatch<Entry> | undefined {
@@ -37,9 +42,15 @@ function misspeltKinAt({ units }: Passage, from: number): WordMatch<Entry> | und
 
 /** Misspellings are only looked for where a kin word is due, or "bother" and "rather" would be family. */
 const expectsKin = (last: Token | undefined, at: number): boolean =>
-  last?.to === at && ['mine', 'genitive', 'modifier'].includes(last.describes ? 'modifier' : last.meaning.kind);
+  last?.to === at &&
+  ['mine', 'genitive', 'modifier'].includes(last.describes ? 'modifier' : last.meaning.kind);
 
-function tokenAt(passage: Passage, from: number, names: NameBook | undefined, last: Token | undefined): Token | undefined {
+function tokenAt(
+  passage: Passage,
+  from: number,
+  names: NameBook | undefined,
+  last: Token | undefined,
+): Token | undefined {
   const known = vocabulary().entries.longestAt(passage.units, from);
   const name = names && nameAt(passage, from, names, known?.to ?? from);
   const special = name ?? ageToken(passage, from);
@@ -47,13 +58,19 @@ function tokenAt(passage: Passage, from: number, names: NameBook | undefined, la
   const match = known ?? (expectsKin(last, from) ? misspeltKinAt(passage, from) : undefined);
   if (!match) return undefined;
   const { value: meaning, to, hasAddedS } = match;
-  return { from, to, meaning, hasAddedS, describes: meaning.kind === 'kin' ? DESCRIBING_KIN.get(passage.between(from, to)) : undefined };
+  return {
+    from,
+    to,
+    meaning,
+    hasAddedS,
+    describes: meaning.kind === 'kin' ? DESCRIBING_KIN.get(passage.between(from, to)) : undefined,
+  };
 }
 
 /** The words that matter, longest first, from left to right. */
 export function tokensOf(passage: Passage, names?: NameBook): Token[] {
   const tokens: Token[] = [];
-  for (let at = 0; at < passage.units.length; ) {
+  for (let at = 0; at < passage.units.length;) {
     const token = tokenAt(passage, at, names, tokens.at(-1));
     if (token) tokens.push(token);
     at = token?.to ?? at + 1;

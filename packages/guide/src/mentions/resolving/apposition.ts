@@ -1,8 +1,8 @@
 import { agree, isFamily } from '../kinship/path';
+import { isWorthOffering } from '../kinship/relationships';
 import { FAMILIAR_NAME, SAME_PERSON_BETWEEN } from '../lexicon/cues';
 import { isUnknownNameAt } from '../reading/names';
 import type { Passage } from '../reading/Passage';
-import { isWorthOffering } from './relatives';
 import { oneOf, type Referent } from './referent';
 
 const FAMILIAR_NAME_AFTER = new RegExp(`^${FAMILIAR_NAME}`);
@@ -22,10 +22,18 @@ const namesake = (role: Referent, name: string): Referent => ({
 function withUnknownName(role: Referent, passage: Passage): Referent {
   const { to } = role.phrase;
   if (!role.paths || role.isPlural) return role;
-  const length = isUnknownNameAt(passage, to) ? 1 : isSocial(role) && FAMILIAR_NAME_AFTER.test(passage.after(to)) ? 2 : 0;
+  const length = isUnknownNameAt(passage, to)
+    ? 1
+    : isSocial(role) && FAMILIAR_NAME_AFTER.test(passage.after(to))
+      ? 2
+      : 0;
   if (length === 0) return role;
-  const isOnlyOneOfKind = role.paths.every((path) => path.length === 1 && (path[0]?.link === 'parent' || path[0]?.link === 'mate'));
-  const isSavedWithoutName = role.members.some(({ person, titles }) => titles.some((title) => title.isKinOnly && title.typed === person.name));
+  const isOnlyOneOfKind = role.paths.every(
+    (path) => path.length === 1 && (path[0]?.link === 'parent' || path[0]?.link === 'mate'),
+  );
+  const isSavedWithoutName = role.members.some(({ person, titles }) =>
+    titles.some((title) => title.isKinOnly && title.typed === person.name),
+  );
   if (role.members.length > 0 && (isOnlyOneOfKind || isSavedWithoutName)) return role;
   return namesake(role, passage.asTyped({ from: to, to: to + length }));
 }
@@ -36,15 +44,21 @@ function merged(first: Referent, second: Referent, passage: Passage): Referent |
   if (!SAME_PERSON_BETWEEN.test(gap) || first.isPlural || second.isPlural) return undefined;
   const phrase = { ...first.phrase, to: second.phrase.to };
   const isCopula = gap !== '' && gap !== ',';
-  const shared = isName(first) !== isName(second) || isCopula ? first.members.filter((member) => second.members.includes(member)) : [];
+  const shared =
+    isName(first) !== isName(second) || isCopula
+      ? first.members.filter((member) => second.members.includes(member))
+      : [];
   if (shared.length > 0) return { ...first, phrase, ...oneOf(shared) };
   if (isCopula && isSocial(second) && first.members.length > 0) return { ...first, phrase };
   if (gap !== '' || !first.paths || !isName(second)) return undefined;
   const couldHoldRole = second.members.every(
-    ({ person, places }) => agree(person.gender, first.gender) && (isSocial(first) ? !places.some(isFamily) : places.length === 0),
+    ({ person, places }) =>
+      agree(person.gender, first.gender) && (isSocial(first) ? !places.some(isFamily) : places.length === 0),
   );
   if (couldHoldRole) return { ...second, phrase };
-  return isSocial(first) || first.members.length === 0 ? namesake(first, passage.asTyped(second.phrase)) : undefined;
+  return isSocial(first) || first.members.length === 0
+    ? namesake(first, passage.asTyped(second.phrase))
+    : undefined;
 }
 
 export function withAppositionsJoined(referents: readonly Referent[], passage: Passage): Referent[] {
@@ -53,8 +67,10 @@ export function withAppositionsJoined(referents: readonly Referent[], passage: P
     const last = joined.at(-1);
     const one = last && merged(last, referent, passage);
     if (one) joined.splice(-1, 1, one);
-    else joined.push(referents[at + 1]?.phrase.from === referent.phrase.to ? referent : withUnknownName(referent, passage));
+    else
+      joined.push(
+        referents[at + 1]?.phrase.from === referent.phrase.to ? referent : withUnknownName(referent, passage),
+      );
   });
   return joined;
 }
-

@@ -13,7 +13,11 @@ function loosened(path: Path): Path[] {
 }
 
 /** Everyone whom a kin word may mean, eldest first. Unsure when only a regional reading finds them. */
-export function candidatesFor(paths: readonly Path[], word: string, { household, passage }: Scene): Selection {
+export function candidatesFor(
+  paths: readonly Path[],
+  word: string,
+  { household, passage }: Scene,
+): Selection {
   const exact = household.at(paths);
   const members = exact.length > 0 ? exact : household.at(paths.flatMap(loosened));
   const regional = members.length === 0 && CANTONESE_READINGS.get(word);
@@ -23,4 +27,6 @@ export function candidatesFor(paths: readonly Path[], word: string, { household,
 
 /** Of several who might be meant, those known to fit: 舅舅 before a plain "uncle" for a mother's brother. */
 export const likeliest = (members: readonly Member[], paths: readonly Path[]): readonly Member[] =>
-  paths.every((path) => path.length === 1) ? members : preferring(members, ({ places }) => places.some((place) => paths.some((path) => implies(place, path))));
+  paths.every((path) => path.length === 1)
+    ? members
+    : preferring(members, ({ places }) => places.some((place) => paths.some((path) => implies(place, path))));

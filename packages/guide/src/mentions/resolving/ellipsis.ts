@@ -9,19 +9,28 @@ const CHILD = parsePaths('child');
 
 /** Others with the same tie to the user: those of the same gender, if there are any. */
 function peersOf(member: Member, { household }: Scene): readonly Member[] {
-  const peers = household.at(member.places.map((place) => withLast(place, { gender: undefined, seniority: undefined })));
+  const peers = household.at(
+    member.places.map((place) => withLast(place, { gender: undefined, seniority: undefined })),
+  );
   const alike = peers.filter(({ person }) => person.gender === member.person.gender);
   return alike.length > 1 ? alike : peers;
 }
 
 function groupInView(scene: Scene): readonly Member[] | undefined {
   const groups = [...recent(scene).map(({ peers, members }) => peers ?? members), scene.previous];
-  return groups.map((group) => (group.length === 1 ? group.flatMap((member) => peersOf(member, scene)) : group)).find((group) => group.length > 1);
+  return groups
+    .map((group) => (group.length === 1 ? group.flatMap((member) => peersOf(member, scene)) : group))
+    .find((group) => group.length > 1);
 }
 
 /** "The other" leaves out whoever was spoken of last. */
 export function withoutLastMentioned(members: readonly Member[], scene: Scene): readonly Member[] {
-  const groups = [...recent(scene).filter((each) => each.isSure && !each.isPlural).map((each) => each.members), scene.previous];
+  const groups = [
+    ...recent(scene)
+      .filter((each) => each.isSure && !each.isPlural)
+      .map((each) => each.members),
+    scene.previous,
+  ];
   const last = groups.find((group) => group.some((member) => members.includes(member)));
   return preferring(members, (member) => !last?.includes(member));
 }
@@ -32,5 +41,10 @@ export function resolveEllipsis(phrase: Phrase, { traits }: Term, scene: Scene):
   const group = phrase.root.kind === 'mine' && !traits.other ? children : (groupInView(scene) ?? children);
   const peers = [...group].sort(byBirth);
   const selection = narrow(traits.other ? withoutLastMentioned(peers, scene) : peers, traits, scene);
-  return { phrase, ...selection, peers, missing: phrase.root.kind === 'mine' && peers.length === 0 && traits.rank ? CHILD : [] };
+  return {
+    phrase,
+    ...selection,
+    peers,
+    missing: phrase.root.kind === 'mine' && peers.length === 0 && traits.rank ? CHILD : [],
+  };
 }

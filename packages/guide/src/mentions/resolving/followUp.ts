@@ -8,7 +8,8 @@ const FRAGMENT_WORDS = 7;
 export function isFollowUp({ folded, units }: Passage): boolean {
   const words = units.reduce((sum, { script }) => sum + { latin: 1, han: 0.5, mark: 0 }[script], 0);
   if (words === 0) return false;
-  if ([cue.NEW_SUBJECT, cue.ABOUT_THE_USER, cue.GENERAL_QUESTION].some((each) => each.test(folded))) return false;
+  if ([cue.NEW_SUBJECT, cue.ABOUT_THE_USER, cue.GENERAL_QUESTION].some((each) => each.test(folded)))
+    return false;
   if (cue.SMALL_TALK.test(folded)) return cue.ASKS_MORE.test(folded);
   return words <= FRAGMENT_WORDS || cue.CARRIES_ON.test(folded);
 }

@@ -15,7 +15,9 @@ function nthInFamily(members: readonly Member[], rank: number, { household }: Sc
   const brood = household.at([[{ link }]]).map(({ person }) => person);
   if (link === 'sibling' && household.user) brood.push(household.user);
   const alike = brood.filter(({ gender }) => members.some(({ person }) => person.gender === gender));
-  const found = [alike, brood].map((people) => bornOn(members, people.map(({ birthDate }) => birthDate).sort()[rank - 1]));
+  const found = [alike, brood].map((people) =>
+    bornOn(members, people.map(({ birthDate }) => birthDate).sort()[rank - 1]),
+  );
   return found.find((each) => each.length > 0) ?? [];
 }
 
@@ -24,14 +26,23 @@ function ranked(all: readonly Member[], rank: Rank, scene: Scene): readonly Memb
   if (titled.length > 0) return titled;
   const isCloseFamily = all.every(({ places }) => places[0]?.length === 1);
   // An archive holds only some of the uncles, so their birth dates cannot say who is second.
-  const members = isCloseFamily ? all : all.filter(({ titles }) => titles.every((title) => !title.rank || (rank === 'last' && title.rank !== 1)));
+  const members = isCloseFamily
+    ? all
+    : all.filter(({ titles }) =>
+        titles.every((title) => !title.rank || (rank === 'last' && title.rank !== 1)),
+      );
   if (rank === 'middle') return members.length > 2 ? members.slice(1, -1) : members;
-  if (rank === 1 || rank === 'last') return bornOn(members, members.at(rank === 1 ? 0 : -1)?.person.birthDate);
+  if (rank === 1 || rank === 'last')
+    return bornOn(members, members.at(rank === 1 ? 0 : -1)?.person.birthDate);
   return isCloseFamily ? nthInFamily(members, rank, scene) : members;
 }
 
 /** People round ages, and 虚岁 runs up to two years ahead, so the nearest within that will do. */
-function aged(members: readonly Member[], [youngest, oldest]: readonly [number, number], today: string): Member[] {
+function aged(
+  members: readonly Member[],
+  [youngest, oldest]: readonly [number, number],
+  today: string,
+): Member[] {
   const distances = members.map(({ person }) => {
     const age = ageOn(person.birthDate, today);
     return Math.max(youngest - age, age - oldest, 0);
@@ -56,6 +67,7 @@ export function narrow(fitting: readonly Member[], traits: Traits, scene: Scene)
     members = ofAge;
   }
   if (!plural) return oneOf(rank ? ranked(members, rank, scene) : members);
-  if (count && rank) return { members: rank === 'last' ? members.slice(-count) : members.slice(0, count), isSure: true };
+  if (count && rank)
+    return { members: rank === 'last' ? members.slice(-count) : members.slice(0, count), isSure: true };
   return { members, isSure: !rank && members.length <= (count ?? Infinity) };
 }

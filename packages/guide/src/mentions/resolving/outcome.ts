@@ -9,14 +9,25 @@ import { vocabulary } from '../reading/vocabulary';
 import type { MentionSpan, PersonOffer, WhichQuestion } from '../types';
 import type { Referent } from './referent';
 
-const keyOf = (path: Path): string => path.map(({ seniority, gender, bond, link }) => [seniority, gender, bond, link].filter(Boolean).join('-')).join('.');
+const keyOf = (path: Path): string =>
+  path
+    .map(({ seniority, gender, bond, link }) => [seniority, gender, bond, link].filter(Boolean).join('-'))
+    .join('.');
 
 /** The key comes from the meaning, so that an answer for "my kid" also holds for "my child" and 孩子. */
 export function questionKey({ phrase, paths, members }: Referent, passage: Passage): string {
   const traits = phrase.terms.at(-1)?.traits;
   if (!traits) return `${phrase.root.kind}:${passage.between(phrase.from, phrase.to)}`;
   const group = paths?.map(keyOf) ?? members.map(({ person }) => person.id);
-  return [group.join('|'), traits.rank, traits.count && `${traits.count} of`, traits.ages?.join('-'), traits.other && 'other'].filter(Boolean).join(':');
+  return [
+    group.join('|'),
+    traits.rank,
+    traits.count && `${traits.count} of`,
+    traits.ages?.join('-'),
+    traits.other && 'other',
+  ]
+    .filter(Boolean)
+    .join(':');
 }
 
 export function questionOf(referent: Referent, key: string, passage: Passage): WhichQuestion {
@@ -35,9 +46,11 @@ function aliasesFor(path: Path, { root, terms }: Phrase, passage: Passage): stri
   const isPlain = ['parent', 'child', 'sibling', 'mate', 'friend', 'colleague'].includes(shapeOf(path));
   if (!term || isPlain) return [];
   const typed = passage.asTyped(term.head);
-  const isOwnWord = terms.length === 1 && !term.traits.bond && (root.kind === 'mine' || root.kind === 'unstated');
+  const isOwnWord =
+    terms.length === 1 && !term.traits.bond && (root.kind === 'mine' || root.kind === 'unstated');
   const isSpeltRight = vocabulary().entries.longestAt(passage.units, term.head.from)?.hasAddedS === false;
-  const alias = isOwnWord && isSpeltRight && !term.traits.plural ? typed : aliasAt(path)[hasHan(typed) ? 'zh' : 'en'];
+  const alias =
+    isOwnWord && isSpeltRight && !term.traits.plural ? typed : aliasAt(path)[hasHan(typed) ? 'zh' : 'en'];
   return alias.length <= NAME_LENGTH ? [alias] : [];
 }
 
@@ -45,10 +58,18 @@ export const offersOf = ({ phrase, missing = [], name }: Referent, passage: Pass
   missing.map((path) => ({
     key: [keyOf(path), name?.toLowerCase()].filter(Boolean).join(':'),
     words: name ?? passage.asTyped(phrase),
-    prefill: { relationship: relationshipAt(path), gender: path.at(-1)?.gender, name, aliases: aliasesFor(path, phrase, passage) },
+    prefill: {
+      relationship: relationshipAt(path),
+      gender: path.at(-1)?.gender,
+      name,
+      aliases: aliasesFor(path, phrase, passage),
+    },
   }));
 
 export function spansOf({ from, rootTo, root, terms }: Phrase, passage: Passage): MentionSpan[] {
-  const rootSpans: MentionSpan[] = root.kind === 'name' || root.kind === 'pronoun' ? [{ ...passage.spanOf({ from, to: rootTo }), kind: root.kind }] : [];
+  const rootSpans: MentionSpan[] =
+    root.kind === 'name' || root.kind === 'pronoun'
+      ? [{ ...passage.spanOf({ from, to: rootTo }), kind: root.kind }]
+      : [];
   return [...rootSpans, ...terms.map((term): MentionSpan => ({ ...passage.spanOf(term), kind: 'kin' }))];
 }

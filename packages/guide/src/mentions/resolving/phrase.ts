@@ -15,20 +15,26 @@ function fromPronoun(phrase: Phrase, pronoun: PronounEntry, scene: Scene): Refer
   if (pronoun.refers === 'userAndOther') return fromUser(phrase, term, scene);
   const relative = resolveChain(phrase, antecedent ?? carriedBy(phrase, pronoun, scene), scene);
   // "My sister is worn out by her kids" is about the sister. "My brother and his wife" is about both.
-  const isInPassing = antecedent && !LIST_BETWEEN.test(scene.passage.between(antecedent.phrase.to, phrase.from));
+  const isInPassing =
+    antecedent && !LIST_BETWEEN.test(scene.passage.between(antecedent.phrase.to, phrase.from));
   return isInPassing ? { ...relative, missing: [] } : relative;
 }
 
 const fromUser = (phrase: Phrase, term: Term, scene: Scene): Referent =>
-  term.paths.length === 0 && phrase.terms.length === 1 ? resolveEllipsis(phrase, term, scene) : resolveChain(phrase, THE_USER, scene);
+  term.paths.length === 0 && phrase.terms.length === 1
+    ? resolveEllipsis(phrase, term, scene)
+    : resolveChain(phrase, THE_USER, scene);
 
 /** While talking of one child, a parent's bare 弟弟 may be that child's brother. */
 function withChildsSiblings(referent: Referent, term: Term, scene: Scene): Referent {
   const { previous, passage } = scene;
   const isAboutChild = previous.length === 1 && previous[0]?.person.relationship === 'child';
-  if (!isAboutChild || term.paths[0]?.[0]?.link !== 'sibling' || !passage.isChineseAt(term.from)) return referent;
+  if (!isAboutChild || term.paths[0]?.[0]?.link !== 'sibling' || !passage.isChineseAt(term.from))
+    return referent;
   const { members } = resolveChain(referent.phrase, { members: previous }, scene);
-  return members.length > 0 ? { phrase: referent.phrase, ...oneOf([...members, ...referent.members]) } : referent;
+  return members.length > 0
+    ? { phrase: referent.phrase, ...oneOf([...members, ...referent.members]) }
+    : referent;
 }
 
 function fromUnstatedOwner(phrase: Phrase, term: Term, scene: Scene): Referent | undefined {
@@ -38,7 +44,9 @@ function fromUnstatedOwner(phrase: Phrase, term: Term, scene: Scene): Referent |
     case 'doubtful':
       return { ...fromUser(phrase, term, scene), isSure: false, missing: [] };
     case 'unclear':
-      return scene.household.called(scene.passage.between(term.from, term.to)).length > 0 ? fromUser(phrase, term, scene) : outsider(phrase);
+      return scene.household.called(scene.passage.between(term.from, term.to)).length > 0
+        ? fromUser(phrase, term, scene)
+        : outsider(phrase);
     case 'stranger':
       return outsider(phrase);
     case 'nobody':
@@ -54,7 +62,9 @@ export function resolvePhrase(phrase: Phrase, scene: Scene): Referent | undefine
   switch (root.kind) {
     case 'name': {
       const members = scene.household.withIds(root.ids);
-      return term ? resolveChain(phrase, { members }, scene) : { phrase, members, isSure: root.isSure && members.length === 1 };
+      return term
+        ? resolveChain(phrase, { members }, scene)
+        : { phrase, members, isSure: root.isSure && members.length === 1 };
     }
     case 'pronoun':
       return fromPronoun(phrase, root, scene);

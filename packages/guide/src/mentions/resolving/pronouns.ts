@@ -16,12 +16,14 @@ export const antecedentOf = (phrase: Phrase, pronoun: PronounEntry, scene: Scene
     (referent) =>
       fits(referent, pronoun) &&
       (referent.phrase.root.kind !== 'pronoun' || referent.phrase.terms.length > 0) &&
-      (phrase.terms.length > 0 || !PAIRED_BETWEEN.test(scene.passage.between(referent.phrase.to, phrase.from))),
+      (phrase.terms.length > 0 ||
+        !PAIRED_BETWEEN.test(scene.passage.between(referent.phrase.to, phrase.from))),
   );
 
 /** Who a pronoun with no antecedent keeps from the last turn. */
 export function carriedBy(phrase: Phrase, pronoun: PronounEntry, { passage, previous }: Scene): Referent {
-  if (pronoun.refers === 'userAndOther' && EDITORIAL_WE_AFTER.test(passage.after(phrase.to))) return outsider(phrase);
+  if (pronoun.refers === 'userAndOther' && EDITORIAL_WE_AFTER.test(passage.after(phrase.to)))
+    return outsider(phrase);
   if (pronoun.refers !== 'one') return { phrase, members: previous, isSure: true, isPlural: true };
   const fitting = previous.filter(({ person }) => agree(person.gender, pronoun.gender));
   // Keyboards offer 他 first, and people leave it for 她.
@@ -34,6 +36,16 @@ const isGroupPronoun = ({ phrase: { root, terms } }: Referent): boolean =>
 
 /** In "we argue a lot, my dad and I", the "we" looks ahead and not back to the last turn. */
 export function withoutIdlePronouns(referents: readonly Referent[]): Referent[] {
-  const namesSomeone = referents.some(({ phrase, members, missing }) => phrase.root.kind !== 'pronoun' && (members.length > 0 || missing?.length));
-  return referents.filter((referent) => !namesSomeone || !isGroupPronoun(referent) || (referent.members.length > 1 && referent.phrase.root.kind === 'pronoun' && referent.phrase.root.refers === 'several'));
+  const namesSomeone = referents.some(
+    ({ phrase, members, missing }) =>
+      phrase.root.kind !== 'pronoun' && (members.length > 0 || missing?.length),
+  );
+  return referents.filter(
+    (referent) =>
+      !namesSomeone ||
+      !isGroupPronoun(referent) ||
+      (referent.members.length > 1 &&
+        referent.phrase.root.kind === 'pronoun' &&
+        referent.phrase.root.refers === 'several'),
+  );
 }

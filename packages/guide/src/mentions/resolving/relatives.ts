@@ -1,7 +1,7 @@
 import type { Member } from '../archive/Household';
 import { compose } from '../kinship/compose';
-import { isFamily, isSiblingOrCousin, seniorityOf, shapeOf, withLast, type Path } from '../kinship/path';
-import { BROADER_TIES } from '../kinship/relationships';
+import { isSiblingOrCousin, seniorityOf, shapeOf, withLast, type Path } from '../kinship/path';
+import { isWorthOffering } from '../kinship/relationships';
 import { ELDER_OF_BEFORE, ONE_OF_BEFORE, YOUNGER_OF_BEFORE } from '../lexicon/cues';
 import type { Traits } from '../lexicon/entry';
 import type { Phrase } from '../reading/phrases';
@@ -34,33 +34,47 @@ function seenFrom(owner: Owner, said: readonly Path[], members: readonly Member[
   if (!anchor || owner.members.length > 1) return members;
   const seniority = said[0]?.length === 1 ? said[0][0]?.seniority : undefined;
   return members.filter(
-    (member) => member !== anchor && (!seniority || seniorityOf(member.person.birthDate, anchor.person.birthDate) === seniority),
+    (member) =>
+      member !== anchor &&
+      (!seniority || seniorityOf(member.person.birthDate, anchor.person.birthDate) === seniority),
   );
 }
 
-const isWorthOffering = (path: Path): boolean =>
-  path[0] !== undefined && (isFamily(path) || (path.length === 1 && path[0].link in BROADER_TIES));
-
 /** A user has one mother and one father, so "my parents" can find one and offer the other. */
 function missingAmong(paths: readonly Path[], isAnyFound: boolean, { household }: Scene): Path[] {
-  if (paths.length > 1 && paths.every((path) => shapeOf(path) === 'parent')) return paths.filter((path) => household.at([path]).length === 0);
-  return isAnyFound || paths.some((path) => path.length === 0) ? [] : paths.filter(isWorthOffering).slice(0, 1);
+  if (paths.length > 1 && paths.every((path) => shapeOf(path) === 'parent'))
+    return paths.filter((path) => household.at([path]).length === 0);
+  return isAnyFound || paths.some((path) => path.length === 0)
+    ? []
+    : paths.filter(isWorthOffering).slice(0, 1);
 }
 
 function follow(owner: Owner, term: Term, phrase: Phrase, scene: Scene): Referent {
   const { passage, household } = scene;
   const said = pathsOfTerm(passage, term);
-  const paths = compose(owner.paths ?? owner.members.slice(0, LONGEST_CHAIN).flatMap(({ places }) => places), said, household.couple);
+  const paths = compose(
+    owner.paths ?? owner.members.slice(0, LONGEST_CHAIN).flatMap(({ places }) => places),
+    said,
+    household.couple,
+  );
   const word = owner === THE_USER ? passage.between(term.head.from, term.to) : '';
   const called = term.from === term.head.from ? household.called(word) : [];
   const traits = traitsOf(term, passage.before(phrase.from));
   const candidates = candidatesFor(paths, word, scene);
   const peers = seenFrom(owner, said, candidates.members);
-  const pool = traits.other ? withoutLastMentioned(peers, scene) : traits.plural ? peers : likeliest(peers, paths);
+  const pool = traits.other
+    ? withoutLastMentioned(peers, scene)
+    : traits.plural
+      ? peers
+      : likeliest(peers, paths);
   const found = narrow(pool, traits, scene);
   // A nickname such as 妹妹 for a daughter competes with the real sister unless "my" settles it.
-  const nicknamed = phrase.root.kind === 'mine' && found.members.length > 0 ? [] : called.filter((member) => !peers.includes(member));
-  const isPetName = called.length === 1 && !traits.plural && found.members.some((member) => called.includes(member));
+  const nicknamed =
+    phrase.root.kind === 'mine' && found.members.length > 0
+      ? []
+      : called.filter((member) => !peers.includes(member));
+  const isPetName =
+    called.length === 1 && !traits.plural && found.members.some((member) => called.includes(member));
   const members = isPetName ? called : [...found.members, ...nicknamed];
   return {
     phrase,

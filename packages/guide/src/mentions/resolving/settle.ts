@@ -6,7 +6,9 @@ import { oneOf, type Referent } from './referent';
  * in "Claire and my sister" she is the other one.
  */
 export function withQuestionsSettled(referents: readonly Referent[], passage: Passage): Referent[] {
-  const singledOut = new Set(referents.filter((each) => each.isSure && !each.isPlural).flatMap((each) => each.members));
+  const singledOut = new Set(
+    referents.filter((each) => each.isSure && !each.isPlural).flatMap((each) => each.members),
+  );
   const grouped = new Set(referents.filter((each) => each.isSure).flatMap((each) => each.members));
   return referents.map((referent, at) => {
     if (referent.isSure) return referent;
@@ -18,6 +20,9 @@ export function withQuestionsSettled(referents: readonly Referent[], passage: Pa
       const isSameClause = a && b && !/[,.]/.test(passage.between(a.phrase.to, b.phrase.from));
       return isSameClause && referents[other]?.members.some((member) => named.includes(member));
     });
-    return { ...referent, ...oneOf(isApart ? referent.members.filter((member) => !named.includes(member)) : named) };
+    return {
+      ...referent,
+      ...oneOf(isApart ? referent.members.filter((member) => !named.includes(member)) : named),
+    };
   });
 }

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { resolveMentions } from '..';
 import { FAMILIES } from './families';
 
@@ -9,7 +8,7 @@ export const TODAY = '2027-01-06';
  * In the last part an id is attached, `?a,b` is a question and `+relationship` an offer.
  */
 export const casesIn = (file: string) =>
-  readFileSync(new URL(file, import.meta.url), 'utf8')
+  file
     .trim()
     .split('\n')
     .map((line) => {
@@ -19,7 +18,11 @@ export const casesIn = (file: string) =>
         text,
         archive: FAMILIES[name as keyof typeof FAMILIES],
         previous: previous?.split(','),
-        expected: expected.split(' ').filter(Boolean).map((part) => part.replace(/(?<=^\?).*/, (ids) => ids.split(',').sort().join())).sort(),
+        expected: expected
+          .split(' ')
+          .filter(Boolean)
+          .map((part) => part.replace(/(?<=^\?).*/, (ids) => ids.split(',').sort().join()))
+          .sort(),
       };
     });
 

@@ -7,7 +7,14 @@ export const family = (table: string): KnownPerson[] =>
     .split('\n')
     .map((line) => {
       const [id = '', name = '', relationship, gender, birthDate = '', ...aliases] = line.trim().split(', ');
-      return { id, name, relationship: relationship as Relationship, gender: gender === 'f' ? 'female' : 'male', birthDate, aliases };
+      return {
+        id,
+        name,
+        relationship: relationship as Relationship,
+        gender: gender === 'f' ? 'female' : 'male',
+        birthDate,
+        aliases,
+      };
     });
 
 export const FAMILIES = {
