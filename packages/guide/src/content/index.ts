@@ -1,0 +1,2 @@
+export { CLASSIC_IDEAS } from './classics';
+export type { ClassicIdea } from './classics/idea';
