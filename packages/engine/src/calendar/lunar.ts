@@ -1,5 +1,5 @@
 import type { EpochDay } from '../civil';
-import lunarYears from './lunarYears.generated.json';
+import lunarYears from './lunarYears.generated.json' with { type: 'json' };
 import { FIRST_YEAR, findSpan, tableEntry } from './range';
 
 export interface LunarDate {

@@ -1,7 +1,7 @@
 import { CHINA_OFFSET_MS, DAY_MS, epochDayAt, type EpochDay, type Instant } from '../civil';
 import { cyclic, pillarAt, pillarOfYear, type Pillar } from '../ganzhi';
 import { FIRST_YEAR, findSpan, tableEntry } from './range';
-import termSeconds from './termSeconds.generated.json';
+import termSeconds from './termSeconds.generated.json' with { type: 'json' };
 
 /** In the order of a civil year. Even indexes are the 节, which open a solar month. */
 // prettier-ignore

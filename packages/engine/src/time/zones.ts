@@ -1,7 +1,7 @@
 import moment, { type MomentZone } from 'moment-timezone';
 import { DAY_MS, MINUTE_MS, dateOfEpochDay, epochDayAt } from '../civil';
 import type { CivilDate, Instant, WallTime } from '../civil';
-import standardOffsets from './standardOffsets.generated.json';
+import standardOffsets from './standardOffsets.generated.json' with { type: 'json' };
 
 /** Offsets are minutes east of UTC. `before` and `after` differ only when the clocks changed at that time. */
 export interface ClockReading {
