@@ -9,3 +9,25 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+jest.mock('expo-crypto', () => require('./mocks/crypto'));
+jest.mock('expo-file-system', () => require('./mocks/fileSystem'));
+jest.mock('expo-secure-store', () => require('./mocks/secureStore'));
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { extra: { backendUrl: 'https://backend.test' } } },
+}));
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `${require('../app.config').default.scheme}://${path}`,
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en' }],
+  getCalendars: () => [{ timeZone: 'Asia/Shanghai' }],
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-web-browser', () => ({
+  maybeCompleteAuthSession: jest.fn(),
+  openAuthSessionAsync: jest.fn(),
+}));

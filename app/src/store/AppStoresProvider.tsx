@@ -1,5 +1,5 @@
 import type { AxiosInstance } from 'axios';
-import { createContext, use, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { asGuest, createApi } from '../helpers/http/api';
 import { backendUrl } from '../services/device/backendUrl';
 import { ConnectionStore } from './ConnectionStore';
@@ -25,12 +25,16 @@ function startStores(): AppStores {
   const preferences = new PreferenceStore();
   const session = new SessionStore({ baseUrl, api, connection });
   void preferences.load();
-  void session.resume();
   return { api, connection, notices: new NoticeStore(), preferences, session };
 }
 
 export function AppStoresProvider({ children }: PropsWithChildren): ReactElement {
   const [stores] = useState(startStores);
+  // Android can destroy the screen and keep the JavaScript alive: two open copies must not share one cache.
+  useEffect(() => {
+    void stores.session.resume();
+    return () => stores.session.account?.close();
+  }, [stores]);
   return <StoresContext value={stores}>{children}</StoresContext>;
 }
 

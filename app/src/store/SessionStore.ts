@@ -81,7 +81,7 @@ export class SessionStore {
     const { account, saved } = this.state;
     this.enter({ stage: 'changing' });
     try {
-      await Promise.all([saved.end(), account.close()]);
+      await saved.end().finally(account.close);
       if (erase) await eraseAccountData(account.userId);
       this.enter({ stage: 'signedOut', reason });
     } catch {

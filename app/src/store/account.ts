@@ -4,19 +4,18 @@ import { untracked } from 'mobx';
 import { createApi, type Backend } from '../helpers/http/api';
 import { createStream, type PostStream } from '../helpers/http/stream';
 import { localBilling } from '../services/billing/localBilling';
-import { openAccountData } from './accountData';
+import { openAccountData, type AccountData } from './accountData';
 import { PlanStore } from './PlanStore';
 
 type AreaStore = object & { dispose?: () => void };
 
 /** Everything that belongs to the signed-in user. It is dropped whole at sign-out. */
-export interface Account extends Omit<Awaited<ReturnType<typeof openAccountData>>, 'close'> {
+export interface Account extends AccountData {
   userId: string;
   api: AxiosInstance;
   stream: PostStream;
   connection: { isOnline: boolean };
   plan: PlanStore;
-  close: () => Promise<void>;
 }
 
 export type StoreOf<Store> = (account: Account) => Store;
@@ -56,10 +55,10 @@ export async function openAccount(
     ...data,
     plan,
     stream: createStream(backend),
-    async close() {
+    close() {
       plan.dispose();
       areaStores.get(account)?.forEach((store) => store.dispose?.());
-      await data.close();
+      data.close();
     },
   };
   return account;
