@@ -7,6 +7,7 @@ import { AppText } from '../../components/ui/AppText';
 import { useAppStores } from '../../store/AppStoresProvider';
 import { THEME_CHOICES } from '../../store/PreferenceStore';
 import { AccountCard } from './components/AccountCard';
+import { DataCard } from './components/DataCard';
 import { LanguageSwitch } from './components/LanguageSwitch';
 
 export const Settings = observer(function Settings() {
@@ -29,6 +30,7 @@ export const Settings = observer(function Settings() {
         />
       </Section>
       <Section title={t('settings.data')}>
+        <DataCard />
       </Section>
       {(['disclaimer', 'credits'] as const).map((notice) => (
         <Section key={notice} title={t(`settings.${notice}`)}>
