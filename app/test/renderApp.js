@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, configure, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { Paths } from 'expo-file-system';
 import { SELF } from '../../packages/contract/test/family';
 import { App } from '../App';
 import { asGuest, createApi } from '../src/helpers/http/api';
 import { writeSession } from '../src/services/account/SavedSession';
 import { openAccountData } from '../src/store/accountData';
 import { scriptBackend } from './backend';
-import { files } from './mocks/fileSystem';
 import { entries } from './mocks/secureStore';
 import { changesOf, sessionOf } from './served';
 
@@ -17,7 +17,7 @@ export { MOTHER, SELF, person } from '../../packages/contract/test/family';
 configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(async () => {
-  files.clear();
+  for (const entry of [...Paths.document.list(), ...Paths.cache.list()]) entry.delete();
   entries.clear();
   await AsyncStorage.clear();
 });
@@ -42,6 +42,11 @@ export async function renderApp({ people = [SELF], records = {}, premium = false
   const requests = launchApp(routes);
   await screen.findAllByRole(people.some(({ isSelf }) => isSelf) ? 'tab' : 'button');
   return requests;
+}
+
+export async function press(name, role = 'button') {
+  const target = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(target));
 }
 
 export const setOnline = (isOnline) =>

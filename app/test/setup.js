@@ -11,7 +11,6 @@ jest.mock(
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
 jest.mock('expo-crypto', () => require('./mocks/crypto'));
-jest.mock('expo-file-system', () => require('./mocks/fileSystem'));
 jest.mock('expo-secure-store', () => require('./mocks/secureStore'));
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 jest.mock('expo-constants', () => ({

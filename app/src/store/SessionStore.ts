@@ -1,9 +1,9 @@
 import { sessionSchema, type Session, type SessionRequest } from '@astrology/contract/account';
 import type { AxiosInstance } from 'axios';
-import { getCalendars } from 'expo-localization';
 import { makeAutoObservable, observableRef } from 'mobx';
 import { asBearer } from '../helpers/http/bearer';
 import { SavedSession, readSession, writeSession } from '../services/account/SavedSession';
+import { deviceZone } from '../services/device/zone';
 import { openAccount, type Account } from './account';
 import { eraseAccountData } from './accountData';
 
@@ -21,8 +21,6 @@ interface SessionSources {
   api: AxiosInstance;
   connection: Account['connection'];
 }
-
-const deviceZone = (): string => getCalendars()[0].timeZone ?? 'Etc/UTC';
 
 export class SessionStore {
   state: SessionState = { stage: 'changing' };

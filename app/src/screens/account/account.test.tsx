@@ -1,12 +1,11 @@
 import { createHash } from 'node:crypto';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { refusal } from '../../../test/backend';
 import { entries } from '../../../test/mocks/secureStore';
-import { SELF, launchApp, renderApp, setOnline } from '../../../test/renderApp';
+import { SELF, launchApp, press, renderApp, setOnline } from '../../../test/renderApp';
 import { changesOf, sessionOf } from '../../../test/served';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const unauthorized =
   (details = {}) =>
   () =>
