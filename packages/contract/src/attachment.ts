@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { quoteSchema } from './library';
+import type { PremiumFeature } from './plans';
 
 /** What a question points at besides people. It is small, and stays with the question for its follow-ups. */
 export const focusSchema = z.discriminatedUnion('kind', [
@@ -14,3 +15,7 @@ export const attachmentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('quote'), quote: quoteSchema }),
 ]);
 export type Attachment = z.infer<typeof attachmentSchema>;
+
+export function featureNeededBy(attachment: Attachment | null): PremiumFeature | null {
+  return attachment?.kind === 'quote' ? 'libraryAsk' : null;
+}

@@ -69,6 +69,22 @@ export type Message = z.infer<typeof messageSchema>;
 /** A question has one answer, under an id that follows from its own: a retry cannot post twice. */
 export const answerIdOf = (questionId: string): string => `${questionId}-a`;
 
+export interface Exchange {
+  question: QuestionMessage;
+  answer: AnswerMessage;
+}
+
+/** Pairs each question with its answer, oldest first. */
+export function exchangesIn(messages: readonly Message[]): Exchange[] {
+  const byId = new Map(messages.map((message) => [message.id, message]));
+  return messages
+    .flatMap((question) => {
+      const answer = byId.get(answerIdOf(question.id));
+      return question.role === 'user' && answer?.role === 'assistant' ? { question, answer } : [];
+    })
+    .sort((a, b) => Date.parse(a.question.createdAt) - Date.parse(b.question.createdAt));
+}
+
 /** What another screen hands to the chat when it opens it. */
 export interface ChatOpening {
   draft?: string;

@@ -1,0 +1,2 @@
+export * from './excerpts';
+export * from './title';
