@@ -6,6 +6,7 @@ import { Screen } from '../components/layouts/Screen';
 import { useAppTheme } from '../constants/theme';
 import { FirstPull } from '../screens/account/FirstPull';
 import { Welcome } from '../screens/account/Welcome';
+import { Onboarding } from '../screens/people/Onboarding';
 import { useAppStores } from '../store/AppStoresProvider';
 import { AccountContext, useOptionalAccount } from '../store/useAccount';
 import { ROOT_SCREENS } from './rootScreens';
@@ -25,7 +26,7 @@ const Inside = observer(function Inside() {
   const place = useRef(account ? undefined : GUEST_START);
 
   if (account && !account.records.people.list.some((person) => person.isSelf)) {
-    if (!account.sync.hasPulled) return <FirstPull />;
+    return account.sync.hasPulled ? <Onboarding /> : <FirstPull />;
   }
   return (
     <NavigationContainer
