@@ -43,8 +43,7 @@ function whenSyncIsDue(connection: AccountLink['connection'], onDue: () => void)
 /** Opens an account's records on this device, and keeps them in step with the server until closed. */
 export async function openAccountData({ userId, api, connection }: AccountLink): Promise<AccountData> {
   const syncQuietly = (sync: Synchronizer): void => {
-    // A failure shows on the records it left unsent, and the next occasion tries again.
-    if (connection.isOnline) sync.run().catch(() => undefined);
+    if (connection.isOnline) sync.runInBackground();
   };
   const data = await openRecords({ userId, api, storage, newId, onWork: syncQuietly });
   const stopSyncing = whenSyncIsDue(connection, () => syncQuietly(data.sync));

@@ -21,12 +21,12 @@ export function afterDeletions<Kept extends AnyRecord>(
 ): Kept | null {
   if (deletedKeys.size === 0) return record;
   let kept = record;
-  for (const { field, to, id, onDelete, forgets } of targetsOf(collection, record)) {
+  for (const { field, to, id, onDelete, forgets = [] } of targetsOf(collection, record)) {
     if (!deletedKeys.has(recordKey(to, id))) continue;
     if (onDelete === 'remove') return null;
     const value = kept[field];
     kept = { ...kept, [field]: Array.isArray(value) ? idsIn(value).filter((each) => each !== id) : null };
-    if (forgets && forgets in kept) kept = { ...kept, [forgets]: null };
+    for (const facts of forgets) if (facts in kept) kept = { ...kept, [facts]: null };
   }
   return kept;
 }

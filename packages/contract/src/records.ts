@@ -38,8 +38,8 @@ export interface Link<Field = string> {
   to: CollectionName;
   /** What deleting the other record does to this one. */
   onDelete: 'remove' | 'unlink';
-  /** A field of facts about the other record, set to null when it is unlinked. */
-  forgets?: string;
+  /** Fields with facts about the other record, set to null when it is unlinked. */
+  forgets?: readonly string[];
 }
 
 export interface Collection<Field = string> {
@@ -100,7 +100,7 @@ export const COLLECTIONS: Record<CollectionName, Collection> = {
     limit: 500_000,
     links: [
       removedWith('conversations', 'conversationId'),
-      { ...unlinkedFrom('people', 'personIds'), forgets: 'receipt' },
+      { ...unlinkedFrom('people', 'personIds'), forgets: ['receipt', 'focus'] },
       unlinkedFrom('charts', 'chartIds'),
     ],
     parent: 'conversationId',

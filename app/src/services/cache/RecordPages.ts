@@ -13,6 +13,8 @@ import {
 } from './pageLayout';
 import type { Vault } from './Vault';
 
+/** Stands for a page that cannot be read at all: iOS throws on a file that is not UTF-8. */
+const DAMAGED_LINE = '?';
 const PROGRESS_PATH = 'progress';
 const progressSchema = z
   .object({ cursor: z.number(), hasPulled: z.boolean(), isWhole: z.boolean() })
@@ -118,7 +120,8 @@ export class RecordPages {
   }
 
   private async readLines({ store, path }: PageAddress): Promise<Lines> {
-    const lines = (await this.vault[store].read(path))?.split('\n') ?? [];
+    const text = await this.vault[store].read(path).catch(() => DAMAGED_LINE);
+    const lines = text?.split('\n') ?? [];
     return new Map(lines.map((line) => line.split(' ')).map(([id = '', sealed = '']) => [id, sealed]));
   }
 

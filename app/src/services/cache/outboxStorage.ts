@@ -30,8 +30,10 @@ async function readWrite(vault: Vault, path: string): Promise<QueuedWrite | unde
   return queuedWriteSchema.safeParse(await vault.unseal(sealed)).data;
 }
 
+/** A write that cannot be read is passed over but left in place, in case the fault is a passing one. */
 export async function readWrites(vault: Vault): Promise<QueuedWrite[]> {
-  const writes = await Promise.all((await vault.smallPaths(FOLDER)).map((path) => readWrite(vault, path)));
+  const paths = await vault.smallPaths(FOLDER);
+  const writes = await Promise.all(paths.map((path) => readWrite(vault, path).catch(() => undefined)));
   return writes.filter((write) => write !== undefined).sort((a, b) => a.position - b.position);
 }
 

@@ -25,6 +25,8 @@ export class Synchronizer {
   isStorageFull = false;
   /** Whether the latest failure was a count limit. */
   isAccountFull = false;
+  private isRunWaiting = false;
+  private readonly background = new Mutex();
   private readonly sending = new Mutex();
   private readonly pulling = new Mutex();
 
@@ -56,6 +58,16 @@ export class Synchronizer {
   async run(): Promise<void> {
     await this.flush();
     await this.pull();
+  }
+
+  /** A burst of calls shares one run. A failure shows on the records it left unsent, and the next run tries again. */
+  runInBackground(): void {
+    if (this.isRunWaiting) return;
+    this.isRunWaiting = true;
+    void this.background.runExclusive(() => {
+      this.isRunWaiting = false;
+      return this.run().catch(() => undefined);
+    });
   }
 
   /** Rejects if the server is out of reach. A write that keeps failing is marked, and holds up only its own record. */
