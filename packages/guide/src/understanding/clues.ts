@@ -1,0 +1,38 @@
+import { TURN_LIMITS, type Move, type Question, type Turn } from '@astrology/contract/turn';
+import { findTerms } from '../glossary';
+import { firstMeaning } from '../phrases';
+import { speaksOfSelf, type Message } from './message';
+import { AREAS, MOVES, SIGNALS, TRAITS, TROUBLES } from './vocabulary';
+
+/** What a message says by itself, before anything is inherited. */
+export interface Clues extends Pick<Turn, 'trait' | 'trouble' | 'area' | 'terms' | 'periods' | 'move' | 'referral'> {
+  message: Message;
+  /** The other people it names or points to. */
+  others: string[];
+  /** Whether it is about anyone at all. */
+  personal: boolean;
+}
+
+function moveOf(message: Message, last: Question | null): Move | null {
+  if (!last) return MOVES.compare.foundIn(message.words) ? 'compare' : null;
+  if (message.says('correction')) return null;
+  const move = firstMeaning(MOVES, SIGNALS.freshWhy.replaceIn(message.words, '_'));
+  return move ?? (message.says('denial') ? 'disagree' : null);
+}
+
+export function cluesOf(
+  message: Message,
+  found: Pick<Clues, 'others' | 'periods' | 'referral'>,
+  last: Question | null,
+): Clues {
+  return {
+    ...found,
+    message,
+    personal: found.others.length > 0 || speaksOfSelf(message) || message.says('we') || message.says('somebody'),
+    move: moveOf(message, last),
+    trait: firstMeaning(TRAITS, message.words),
+    trouble: firstMeaning(TROUBLES, message.words),
+    area: firstMeaning(AREAS, message.words),
+    terms: findTerms(message.nameless).slice(0, TURN_LIMITS.terms),
+  };
+}

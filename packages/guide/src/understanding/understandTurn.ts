@@ -1,0 +1,70 @@
+import type { KnownPerson } from '@astrology/contract/person';
+import type { Language } from '@astrology/contract/primitives';
+import { TURN_LIMITS, type Question, type Turn } from '@astrology/contract/turn';
+import { yearOf, type CivilDate } from '@astrology/engine/civil';
+import { resolveMentions, type Mentions } from '../mentions';
+import { referralFor } from '../safety';
+import { cluesOf } from './clues';
+import { readMessage, speaksOfSelf, type Message } from './message';
+import { castOf, distinct, othersBefore, pointedAt, type Cast } from './people';
+import { findPeriods } from './periods';
+import { questionOf } from './question';
+
+export interface TurnRequest {
+  text: string;
+  today: CivilDate;
+  /** The archive, the user included. */
+  people: readonly KnownPerson[];
+  previous: Turn | null;
+  /** The other people that the composer settled on, when it has. */
+  attached?: readonly string[];
+  /** The app's language, for a first message with no words in it. */
+  language?: Language;
+}
+
+function othersMeant(message: Message, mentions: Mentions, cast: Cast, attached: readonly string[] = mentions.attach): string[] {
+  const chosen = attached.filter((id) => !mentions.attach.includes(id) && !cast.self.includes(id));
+  const namesSomeone = mentions.spans.some(({ kind }) => kind !== 'pronoun');
+  const found = namesSomeone || chosen.length > 0 ? mentions.attach : pointedAt(message, cast);
+  const isRemoved = (id: string): boolean => mentions.attach.includes(id) && !attached.includes(id);
+  return distinct(found, chosen).filter((id) => !isRemoved(id));
+}
+
+/** An age is that of the person spoken of, or else of whom the talk is about. */
+function birthYearFor(message: Message, others: string[], cast: Cast, today: CivilDate): number {
+  const [id] = [...others, ...(speaksOfSelf(message) ? [] : cast.before), ...cast.self];
+  return yearOf(cast.people.find((person) => person.id === id)?.birthDate ?? today);
+}
+
+function asQuestion({ language, move, referral, followsUp, thread, recentPeople, ...question }: Turn): Question {
+  return question;
+}
+
+const isAside = ({ topic }: Question): boolean => topic === 'smalltalk' || topic === 'unclear';
+
+export function understandTurn({ text, today, people, previous, attached, language = 'en' }: TurnRequest): Turn {
+  const cast = castOf(people, previous);
+  const mentions = resolveMentions(text, people, { previous: othersBefore(cast), today });
+  const message = readMessage(text, mentions.spans, previous?.language ?? language);
+  const others = othersMeant(message, mentions, cast, attached);
+
+  const latest = previous && !isAside(previous) ? asQuestion(previous) : null;
+  const thread = previous?.thread ?? latest;
+  const birthYear = birthYearFor(message, others, cast, today);
+  const periods = findPeriods(message.words, { today, birthYear, earlier: thread?.periods ?? [] });
+  // A definition has no period, so "and next year?" reaches past it.
+  const last = periods.length > 0 ? thread : (latest ?? thread);
+
+  const clues = cluesOf(message, { others, periods, referral: referralFor(text) }, last);
+  const question = questionOf(clues, { text, today, cast, last });
+  const pressesOn = question.followsUp || (question.topic === 'unclear' && !message.says('offTopic'));
+  const spokenOf = question.subjects.filter((id) => !cast.self.includes(id));
+  return {
+    ...question,
+    language: message.language,
+    move: isAside(question) ? null : clues.move,
+    referral: clues.referral ?? (pressesOn && previous?.referral !== 'crisis' ? (previous?.referral ?? null) : null),
+    thread: question.subjects.length > 0 && !isAside(question) ? null : thread,
+    recentPeople: distinct(others, spokenOf, cast.recent).slice(0, TURN_LIMITS.subjects),
+  };
+}
