@@ -46,5 +46,7 @@ export function phraseTable<Key extends string>(
 }
 
 /** The first meaning, in the table's order, that the words hold. */
-export const firstMeaning = <Key extends string>(table: Partial<PhraseTable<Key>>, words: string): Key | null =>
-  (Object.keys(table) as Key[]).find((key) => table[key]?.foundIn(words)) ?? null;
+export const firstMeaning = <Key extends string>(
+  table: Partial<PhraseTable<Key>>,
+  words: string,
+): Key | null => (Object.keys(table) as Key[]).find((key) => table[key]?.foundIn(words)) ?? null;

@@ -5,7 +5,10 @@ import { speaksOfSelf, type Message } from './message';
 import { AREAS, MOVES, SIGNALS, TRAITS, TROUBLES } from './vocabulary';
 
 /** What a message says by itself, before anything is inherited. */
-export interface Clues extends Pick<Turn, 'trait' | 'trouble' | 'area' | 'terms' | 'periods' | 'move' | 'referral'> {
+export interface Clues extends Pick<
+  Turn,
+  'trait' | 'trouble' | 'area' | 'terms' | 'periods' | 'move' | 'referral'
+> {
   message: Message;
   /** The other people it names or points to. */
   others: string[];
@@ -28,7 +31,8 @@ export function cluesOf(
   return {
     ...found,
     message,
-    personal: found.others.length > 0 || speaksOfSelf(message) || message.says('we') || message.says('somebody'),
+    personal:
+      found.others.length > 0 || speaksOfSelf(message) || message.says('we') || message.says('somebody'),
     move: moveOf(message, last),
     trait: firstMeaning(TRAITS, message.words),
     trouble: firstMeaning(TROUBLES, message.words),

@@ -23,9 +23,12 @@ export function weekdaysIn(words: string): number[] | null {
   const named = DAY_GROUPS.filter(([names]) => names.foundIn(words));
   if (named.length === 0) return null;
   // "Not Mondays or Fridays" rules out both, so a list of days counts as one.
-  const asOneList = named.reduce((rest, [names]) => names.replaceIn(rest, '_'), words).replace(/_( or | and |和|或|,)?(?=_)/g, '');
+  const asOneList = named
+    .reduce((rest, [names]) => names.replaceIn(rest, '_'), words)
+    .replace(/_( or | and |和|或|,)?(?=_)/g, '');
   const isOneList = asOneList.indexOf('_') === asOneList.lastIndexOf('_');
-  const isRuledOut = (names: PhraseSet): boolean => SIGNALS.ruledOut.foundIn(isOneList ? asOneList : names.replaceIn(words, '_'));
+  const isRuledOut = (names: PhraseSet): boolean =>
+    SIGNALS.ruledOut.foundIn(isOneList ? asOneList : names.replaceIn(words, '_'));
   const wanted = named.flatMap(([names, days]) => (isRuledOut(names) ? [] : days));
   const unwanted = named.flatMap(([names, days]) => (isRuledOut(names) ? days : []));
   return WHOLE_WEEK.filter((day) => (wanted.length === 0 || wanted.includes(day)) && !unwanted.includes(day));
@@ -35,11 +38,19 @@ export function weekdaysIn(words: string): number[] | null {
 function rangeOver(periods: readonly Period[], today: CivilDate): DateRange | null {
   const ranges = periods.flatMap((period) => rangeOf(period) ?? []);
   const from = ranges.map((range) => range.from).sort()[0];
-  const to = ranges.map((range) => range.to).sort().at(-1);
+  const to = ranges
+    .map((range) => range.to)
+    .sort()
+    .at(-1);
   return from && to ? { from: from < today && today <= to ? today : from, to } : null;
 }
 
-export function dateSlotsOf(words: string, named: readonly Period[], earlier: DateSlots, today: CivilDate): DateSlots {
+export function dateSlotsOf(
+  words: string,
+  named: readonly Period[],
+  earlier: DateSlots,
+  today: CivilDate,
+): DateSlots {
   const days = singleDays(named);
   const weekdays = weekdaysIn(words) ?? earlier.weekdays;
   return {

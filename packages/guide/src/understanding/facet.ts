@@ -29,7 +29,10 @@ const aboutTheGuide: Rule = (clues) => cue('smalltalk', clues);
 const aboutTheAnswer: Rule = (clues, last) => {
   if (!clues.move || clues.move === 'compare') return null;
   if (last?.topic === 'dates' && singleDays(clues.periods).length > 0) return 'checkDay';
-  const turnsElsewhere = clues.move === 'elaborate' && last?.topic !== 'timing' && (cue('growth', clues) ?? cue('temperament', clues) ?? cue('career', clues));
+  const turnsElsewhere =
+    clues.move === 'elaborate' &&
+    last?.topic !== 'timing' &&
+    (cue('growth', clues) ?? cue('temperament', clues) ?? cue('career', clues));
   return turnsElsewhere ? null : 'same';
 };
 
@@ -46,7 +49,9 @@ const choosingDays: Rule = (clues, last) => {
   if (asked === 'pickHour') return asked;
   if (!asked && message.says('outlook')) return null;
   if (namesDay) return 'checkDay';
-  const movesRange = periods.some(({ kind }) => kind === 'month' || kind === 'days' || message.says('elliptical'));
+  const movesRange = periods.some(
+    ({ kind }) => kind === 'month' || kind === 'days' || message.says('elliptical'),
+  );
   const namesPurpose = purpose && (!last.dates?.purpose || message.says('elliptical'));
   return asked || movesRange || namesPurpose || weekdaysIn(message.words) ? 'pickDay' : null;
 };
@@ -56,7 +61,19 @@ const explaining: Rule = (clues, last) => {
   const namesTerm = terms.length > 0 || message.says('theArt');
   const fact = cue('explain', clues);
   if (fact) return fact;
-  if (personal) return terms.length > 0 && periods.length === 0 && !clues.trait && message.says('possession') && !(cue('temperament', clues) ?? cue('relationship', clues) ?? cue('career', clues) ?? cue('growth', clues)) ? 'hasTerm' : null;
+  if (personal)
+    return terms.length > 0 &&
+      periods.length === 0 &&
+      !clues.trait &&
+      message.says('possession') &&
+      !(
+        cue('temperament', clues) ??
+        cue('relationship', clues) ??
+        cue('career', clues) ??
+        cue('growth', clues)
+      )
+      ? 'hasTerm'
+      : null;
   if (message.says('unknownTerm') && !message.says('backReference')) return 'define';
   if (!namesTerm || message.says('forecast')) return null;
   return message.says('definition') || last?.facet === 'define' ? 'define' : null;
@@ -113,7 +130,9 @@ const askingWhatToDo: Rule = ({ message, others }, last) => {
   if (!message.says('askingHow')) return null;
   if (others.length > 0 || last?.topic === 'relationship') return 'getAlong';
   if (last?.topic === 'timing') return 'meantime';
-  return last?.topic === 'temperament' || last?.topic === 'explain' || (!last && message.says('askingAdvice')) ? 'cultivate' : null;
+  return last?.topic === 'temperament' || last?.topic === 'explain' || (!last && message.says('askingAdvice'))
+    ? 'cultivate'
+    : null;
 };
 
 const askingAboutTheArt: Rule = ({ message, personal, terms }, last) => {
@@ -123,11 +142,14 @@ const askingAboutTheArt: Rule = ({ message, personal, terms }, last) => {
 
 /** With no cue of its own, a message goes on from the last only if something ties it there. */
 const carryingOn: Rule = ({ message, personal, others, move, area }, last) => {
-  if (!last) return others.length === 0 ? null : others.length > 1 || message.says('selfJoined') ? 'match' : 'core';
+  if (!last)
+    return others.length === 0 ? null : others.length > 1 || message.says('selfJoined') ? 'match' : 'core';
   if (last.facet === 'define' && personal) return 'hasTerm';
   const joinsSomeone = others.some((id) => !last.subjects.includes(id)) && message.says('withOther');
   if (!move && joinsSomeone && (last.topic === 'temperament' || last.topic === 'growth')) return 'getAlong';
-  return personal || move || area || message.says('elliptical') || message.says('backReference') ? 'same' : null;
+  return personal || move || area || message.says('elliptical') || message.says('backReference')
+    ? 'same'
+    : null;
 };
 
 const straying: Rule = ({ message }) => (message.says('offTopic') ? 'unknown' : null);

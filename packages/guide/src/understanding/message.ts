@@ -31,13 +31,19 @@ function replaceSpans(text: string, spans: readonly MentionSpan[], replacement: 
 function languageOf(text: string): Language | null {
   const count = (pattern: RegExp): number => text.replace(LANGUAGE_NEUTRAL, '').match(pattern)?.length ?? 0;
   if (!hasHan(text)) return count(/[a-z]/gi) > 0 ? 'en' : null;
-  const english = count(/\b(i|my|me|is|am|are|do|does|what|whats|how|why|and|the|a|about|mean|meaning|explain|in|of)\b/gi);
+  const english = count(
+    /\b(i|my|me|is|am|are|do|does|what|whats|how|why|and|the|a|about|mean|meaning|explain|in|of)\b/gi,
+  );
   return english > count(/[我你他她佢的是吗嗎呢么麼了不有咩]/g) ? 'en' : 'zh';
 }
 
 export function readMessage(text: string, spans: readonly MentionSpan[], usual: Language): Message {
   const people = spans.filter(({ kind }) => kind !== 'pronoun');
-  const nameless = replaceSpans(text, people.filter(({ kind }) => kind === 'name'), ' ');
+  const nameless = replaceSpans(
+    text,
+    people.filter(({ kind }) => kind === 'name'),
+    ' ',
+  );
   const language = languageOf(nameless.normalize('NFKC')) ?? usual;
   const whole = plainWords(replaceSpans(text, people, SOMEBODY[language]));
   const kept = SIGNALS.setAside.replaceIn(whole, '');
@@ -57,4 +63,5 @@ export function readMessage(text: string, spans: readonly MentionSpan[], usual: 
 }
 
 /** Whether the user is spoken of, beyond "tell me" and "I mean". */
-export const speaksOfSelf = ({ words }: Message): boolean => SIGNALS.self.foundIn(SIGNALS.asker.replaceIn(words, '_'));
+export const speaksOfSelf = ({ words }: Message): boolean =>
+  SIGNALS.self.foundIn(SIGNALS.asker.replaceIn(words, '_'));

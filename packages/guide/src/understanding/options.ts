@@ -13,7 +13,8 @@ const BARE_CHOICE = /([^,.?!。]+,?(?: or |还是)[^,.?!。]+)/i;
 /** What a decision is between, in the user's own words. */
 export function optionsIn(text: string): string[] {
   const even = evenText(text);
-  const [opening = '', choice = ''] = CHOICE.exec(even) ?? (/ or |还是/i.test(even) ? BARE_CHOICE.exec(even) : null) ?? [];
+  const [opening = '', choice = ''] =
+    CHOICE.exec(even) ?? (/ or |还是/i.test(even) ? BARE_CHOICE.exec(even) : null) ?? [];
   return choice
     .split(/^between/i.test(opening) ? / and | or /i : /,? or |,?还是/i)
     .map((option) => option.replace(/^ ?should (i|we) |(比较好|更好|好)?[吗呢啊]?$/gi, '').trim())

@@ -15,13 +15,17 @@ export interface Cast {
 
 const GENDER_OF: Record<Pronoun, KnownPerson['gender'] | null> = { he: 'male', she: 'female', anyone: null };
 
-export const distinct = <Item>(...lists: (readonly Item[])[]): Item[] => [...new Set(lists.flatMap((list) => list))];
+export const distinct = <Item>(...lists: (readonly Item[])[]): Item[] => [
+  ...new Set(lists.flatMap((list) => list)),
+];
 export const othersBefore = ({ before, self }: Cast): string[] => before.filter((id) => !self.includes(id));
-const peopleOf = ({ people }: Cast, ids: string[]): KnownPerson[] => ids.flatMap((id) => people.filter((person) => person.id === id));
+const peopleOf = ({ people }: Cast, ids: string[]): KnownPerson[] =>
+  ids.flatMap((id) => people.filter((person) => person.id === id));
 const idsOf = (people: readonly KnownPerson[]): string[] => people.map(({ id }) => id);
 
 export function castOf(people: readonly KnownPerson[], previous: Turn | null): Cast {
-  const present = (ids: string[] = []): string[] => ids.filter((id) => people.some((person) => person.id === id));
+  const present = (ids: string[] = []): string[] =>
+    ids.filter((id) => people.some((person) => person.id === id));
   return {
     people,
     self: idsOf(people.filter(({ relationship }) => relationship === 'self')),
@@ -44,7 +48,8 @@ export function pointedAt(message: Message, cast: Cast): string[] {
   const others = othersBefore(cast);
   const one = oneOfTheGroup(message, cast);
   if (one.length > 0) return one;
-  if (message.says('thePair') && !message.says('we')) return others.length > 1 ? others : cast.recent.slice(0, 2);
+  if (message.says('thePair') && !message.says('we'))
+    return others.length > 1 ? others : cast.recent.slice(0, 2);
   if (message.pronouns.length === 0) return message.says('they') ? others : [];
   const candidates = peopleOf(cast, distinct(others, cast.recent));
   const meant = message.pronouns.flatMap(
@@ -56,7 +61,9 @@ export function pointedAt(message: Message, cast: Cast): string[] {
 
 /** "We" is the user and whoever was last spoken of, or else their partner. */
 function restOfUs(cast: Cast): string[] {
-  const partners = cast.people.filter(({ relationship }) => relationship === 'spouse' || relationship === 'partner');
+  const partners = cast.people.filter(
+    ({ relationship }) => relationship === 'spouse' || relationship === 'partner',
+  );
   return [othersBefore(cast), cast.recent.slice(0, 1), idsOf(partners)].find((ids) => ids.length > 0) ?? [];
 }
 
@@ -81,7 +88,8 @@ function counterpart(message: Message, named: string[], asked: Asked, cast: Cast
 const ACTED_BY_SELF: readonly Question['topic'][] = ['growth', 'decision'];
 
 export function subjectsOf(message: Message, named: string[], asked: Asked, cast: Cast): string[] {
-  if (message.says('we') && asked.facet !== 'support') return distinct(cast.self, named.length > 0 ? named : restOfUs(cast));
+  if (message.says('we') && asked.facet !== 'support')
+    return distinct(cast.self, named.length > 0 ? named : restOfUs(cast));
   if (named.length === 0) return withNobodyNamed(message, asked, cast);
   if (message.says('adding')) return distinct(cast.before, named);
   if (message.says('selfJoined') && speaksOfSelf(message)) return distinct(cast.self, named);

@@ -1,4 +1,11 @@
-import { TURN_LIMITS, type DateSlots, type Facet, type Period, type Question, type Turn } from '@astrology/contract/turn';
+import {
+  TURN_LIMITS,
+  type DateSlots,
+  type Facet,
+  type Period,
+  type Question,
+  type Turn,
+} from '@astrology/contract/turn';
 import type { CivilDate } from '@astrology/engine/civil';
 import type { Clues } from './clues';
 import { dateSlotsOf } from './dateSlots';
@@ -18,12 +25,18 @@ export interface Setting {
 const ABOUT_NOBODY: readonly Facet[] = ['define', 'yearStart', 'method'];
 const NO_SLOTS: DateSlots = { purpose: null, range: null, weekdays: null, days: [] };
 
-function periodsOf({ periods, move }: Clues, facet: Facet, followsUp: boolean, last: Question | null): Period[] {
+function periodsOf(
+  { periods, move }: Clues,
+  facet: Facet,
+  followsUp: boolean,
+  last: Question | null,
+): Period[] {
   const earlier = last?.periods ?? [];
   if (move === 'compare' && periods.length === 1) return distinctPeriods([...earlier, ...periods]);
   if (periods.length > 0) return periods;
   // Character holds for life, and "when?" looks past the period in hand; other questions stay in it.
-  const staysInPeriod = facet === 'outlook' || ['growth', 'career', 'decision', 'dates'].includes(topicOf(facet));
+  const staysInPeriod =
+    facet === 'outlook' || ['growth', 'career', 'decision', 'dates'].includes(topicOf(facet));
   return followsUp || staysInPeriod ? earlier : [];
 }
 
@@ -46,13 +59,19 @@ export function questionOf(clues: Clues, setting: Setting): Question & Pick<Turn
   const followsUp = verdict === 'same';
   const facet = followsUp ? (last?.facet ?? 'unknown') : verdict;
   const topic = topicOf(facet);
-  const impersonal = topic === 'smalltalk' || ABOUT_NOBODY.includes(facet) || (topic === 'unclear' && !clues.referral);
-  const sameMatter = topic === last?.topic ? topic !== 'temperament' : topic === 'growth' || clues.message.says('elliptical');
+  const impersonal =
+    topic === 'smalltalk' || ABOUT_NOBODY.includes(facet) || (topic === 'unclear' && !clues.referral);
+  const sameMatter =
+    topic === last?.topic ? topic !== 'temperament' : topic === 'growth' || clues.message.says('elliptical');
   const carried = followsUp || sameMatter ? last : null;
-  const periods = impersonal ? [] : periodsOf(clues, facet, followsUp || clues.message.says('withinPeriod'), last);
+  const periods = impersonal
+    ? []
+    : periodsOf(clues, facet, followsUp || clues.message.says('withinPeriod'), last);
   // With two periods in hand, it is they that are compared and not two people.
   const move = clues.move === 'compare' && clues.periods.length > 0 && periods.length > 1 ? null : clues.move;
-  const subjects = impersonal ? [] : subjectsOf(clues.message, clues.others, { topic, facet, move, followsUp }, cast);
+  const subjects = impersonal
+    ? []
+    : subjectsOf(clues.message, clues.others, { topic, facet, move, followsUp }, cast);
   const options = topic === 'decision' && !followsUp ? optionsIn(text) : [];
   return {
     topic,

@@ -22,7 +22,12 @@ export interface TurnRequest {
   language?: Language;
 }
 
-function othersMeant(message: Message, mentions: Mentions, cast: Cast, attached: readonly string[] = mentions.attach): string[] {
+function othersMeant(
+  message: Message,
+  mentions: Mentions,
+  cast: Cast,
+  attached: readonly string[] = mentions.attach,
+): string[] {
   const chosen = attached.filter((id) => !mentions.attach.includes(id) && !cast.self.includes(id));
   const namesSomeone = mentions.spans.some(({ kind }) => kind !== 'pronoun');
   const found = namesSomeone || chosen.length > 0 ? mentions.attach : pointedAt(message, cast);
@@ -36,13 +41,28 @@ function birthYearFor(message: Message, others: string[], cast: Cast, today: Civ
   return yearOf(cast.people.find((person) => person.id === id)?.birthDate ?? today);
 }
 
-function asQuestion({ language, move, referral, followsUp, thread, recentPeople, ...question }: Turn): Question {
+function asQuestion({
+  language,
+  move,
+  referral,
+  followsUp,
+  thread,
+  recentPeople,
+  ...question
+}: Turn): Question {
   return question;
 }
 
 const isAside = ({ topic }: Question): boolean => topic === 'smalltalk' || topic === 'unclear';
 
-export function understandTurn({ text, today, people, previous, attached, language = 'en' }: TurnRequest): Turn {
+export function understandTurn({
+  text,
+  today,
+  people,
+  previous,
+  attached,
+  language = 'en',
+}: TurnRequest): Turn {
   const cast = castOf(people, previous);
   const mentions = resolveMentions(text, people, { previous: othersBefore(cast), today });
   const message = readMessage(text, mentions.spans, previous?.language ?? language);
@@ -63,7 +83,8 @@ export function understandTurn({ text, today, people, previous, attached, langua
     ...question,
     language: message.language,
     move: isAside(question) ? null : clues.move,
-    referral: clues.referral ?? (pressesOn && previous?.referral !== 'crisis' ? (previous?.referral ?? null) : null),
+    referral:
+      clues.referral ?? (pressesOn && previous?.referral !== 'crisis' ? (previous?.referral ?? null) : null),
     thread: question.subjects.length > 0 && !isAside(question) ? null : thread,
     recentPeople: distinct(others, spokenOf, cast.recent).slice(0, TURN_LIMITS.subjects),
   };

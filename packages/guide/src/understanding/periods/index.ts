@@ -19,7 +19,9 @@ const lastDayOf = (period: Period | undefined): string | undefined => period && 
 /** "March next year" names one period, not a month and a year. */
 function withoutEnclosingYears(periods: Period[]): Period[] {
   const parts = periods.flatMap((period) => (period.kind === 'year' ? [] : (rangeOf(period) ?? [])));
-  return periods.filter((period) => period.kind !== 'year' || !parts.some(({ from }) => yearOf(from) === period.year));
+  return periods.filter(
+    (period) => period.kind !== 'year' || !parts.some(({ from }) => yearOf(from) === period.year),
+  );
 }
 
 export function distinctPeriods(periods: readonly Period[]): Period[] {
@@ -28,7 +30,10 @@ export function distinctPeriods(periods: readonly Period[]): Period[] {
 }
 
 /** The periods that the words name, in the order they were named. */
-export function findPeriods(words: string, setting: Pick<TimeContext, 'today' | 'birthYear' | 'earlier'>): Period[] {
+export function findPeriods(
+  words: string,
+  setting: Pick<TimeContext, 'today' | 'birthYear' | 'earlier'>,
+): Period[] {
   const found: { period: Period; position: number }[] = [];
   let rest = withTimeTokens(words);
   for (const meaning of MEANINGS) {

@@ -1,6 +1,13 @@
 import type { Period } from '@astrology/contract/turn';
 import { lunarMonthsOfYear, solarYearOf, termOfDay } from '@astrology/engine/calendar';
-import { addDays, dateOfEpochDay, epochDayOf, weekdayOf, yearOf, type CivilDate } from '@astrology/engine/civil';
+import {
+  addDays,
+  dateOfEpochDay,
+  epochDayOf,
+  weekdayOf,
+  yearOf,
+  type CivilDate,
+} from '@astrology/engine/civil';
 import { indexOfPillar, mod, pillarOfYear } from '@astrology/engine/ganzhi';
 import type { PERIODS } from '../vocabulary/en/periods';
 import { days, decade, existingDate, isMonth, monthOf, months, years } from './spans';
@@ -47,7 +54,12 @@ const dayRun: Reader = (context, month, date, lastMonth, lastDate) => {
   return from && to ? [{ kind: 'days', from, to }] : [];
 };
 
-function lunarDays({ namedYear, today }: TimeContext, month: number, first: number, count?: number): Period[] {
+function lunarDays(
+  { namedYear, today }: TimeContext,
+  month: number,
+  first: number,
+  count?: number,
+): Period[] {
   const year = yearOf(today);
   const found = (namedYear ? [namedYear] : [year - 1, year, year + 1])
     .flatMap((each) => lunarMonthsOfYear(each))
@@ -77,9 +89,11 @@ function neighbour({ earlier }: TimeContext, step: 1 | -1): Period[] {
   return days(addDays(period.from, step * length), length);
 }
 
-const daysUntil = (today: CivilDate, weekday: number): number => mod(weekday - weekdayOf(epochDayOf(today)), 7);
+const daysUntil = (today: CivilDate, weekday: number): number =>
+  mod(weekday - weekdayOf(epochDayOf(today)), 7);
 const nextMonday = (today: CivilDate): CivilDate => addDays(today, daysUntil(today, 0) + 1);
-const monthsFrom = (date: CivilDate, shift: number, count = 1): Period[] => months(yearOf(date), monthOf(date) + shift, count);
+const monthsFrom = (date: CivilDate, shift: number, count = 1): Period[] =>
+  months(yearOf(date), monthOf(date) + shift, count);
 /** 大后年 and 大前年 lie one year further off than 后年 and 前年. */
 const yearsOff = (phrase: string): number => (phrase.startsWith('大') ? 3 : 2);
 
@@ -107,10 +121,12 @@ export const READERS: Record<keyof typeof PERIODS, Reader> = {
   ownYear: (context) => ownYear(context, 0),
   nextOwnYear: (context) => ownYear(context, 1),
   previousOwnYear: (context) => ownYear(context, -12),
-  animalYear: ({ today, namedYear }, animal) => (namedYear ? [] : years(yearInCycle(runningYear(today), animal))),
+  animalYear: ({ today, namedYear }, animal) =>
+    namedYear ? [] : years(yearInCycle(runningYear(today), animal)),
   nextAnimalYear: ({ today }, animal) => years(yearInCycle(runningYear(today) + 1, animal)),
   previousAnimalYear: ({ today }, animal) => years(yearInCycle(yearOf(today) - 12, animal)),
-  pillarYear: ({ today, namedYear }, pillar) => (namedYear ? [] : years(yearInCycle(yearOf(today) - 30, pillar, 60))),
+  pillarYear: ({ today, namedYear }, pillar) =>
+    namedYear ? [] : years(yearInCycle(yearOf(today) - 30, pillar, 60)),
 
   age: ({ birthYear }, age) => [{ kind: 'year', year: birthYear + age, age }],
   nominalAge: ({ birthYear }, age) => [{ kind: 'year', year: birthYear + age - 1, age: age - 1 }],
@@ -120,12 +136,14 @@ export const READERS: Record<keyof typeof PERIODS, Reader> = {
   nextDecade: () => decade(1),
   previousDecade: () => decade(-1),
   decadeAfterNext: () => decade(2),
-  followingDecade: (context) => (context.earlier.at(-1)?.kind === 'decade' ? neighbour(context, 1) : decade(1)),
+  followingDecade: (context) =>
+    context.earlier.at(-1)?.kind === 'decade' ? neighbour(context, 1) : decade(1),
 
   month: (context, month) => monthRun(context, month, 1),
   monthOfYear: (_, month, year) => months(year, month),
   monthRange: (context, first, last) => monthRun(context, first, mod(last - first, 12) + 1),
-  comingNamedMonth: ({ today, phrase }, month) => months(comingYear(today, phrase.startsWith('next') ? month - 1 : month), month),
+  comingNamedMonth: ({ today, phrase }, month) =>
+    months(comingYear(today, phrase.startsWith('next') ? month - 1 : month), month),
   lastNamedMonth: ({ today }, month) => months(comingYear(today, month) - 1, month),
   thisMonth: ({ today }) => monthsFrom(today, 0),
   nextMonth: ({ today }) => monthsFrom(today, 1),
@@ -142,7 +160,8 @@ export const READERS: Record<keyof typeof PERIODS, Reader> = {
   yearOpening: (context) => monthRun(context, 1, 2),
   yearEnd: (context) => monthRun(context, 11, 2),
   season: (context, season) => monthRun(context, firstMonthOf(season), SEASON_LENGTH),
-  lastSeason: ({ today }, season) => months(comingYear(today, firstMonthOf(season + 1) - 1) - 1, firstMonthOf(season), SEASON_LENGTH),
+  lastSeason: ({ today }, season) =>
+    months(comingYear(today, firstMonthOf(season + 1) - 1) - 1, firstMonthOf(season), SEASON_LENGTH),
 
   lunarMonth: (context, month) => lunarDays(context, month, 1),
   lunarDay: (context, month, date) => lunarDays(context, month, date, 1),
@@ -155,7 +174,8 @@ export const READERS: Record<keyof typeof PERIODS, Reader> = {
   dayMonth: (context, date, month) => day(yearFor(context, month), month, date),
   dayOfMonth: ({ anchor }, date) => day(yearOf(anchor), monthOf(anchor), date),
   monthDayToMonthDay: dayRun,
-  dayMonthToDayMonth: (context, date, month, lastDate, lastMonth) => dayRun(context, month, date, lastMonth, lastDate),
+  dayMonthToDayMonth: (context, date, month, lastDate, lastMonth) =>
+    dayRun(context, month, date, lastMonth, lastDate),
   monthDayToDay: (context, month, date, lastDate) => dayRun(context, month, date, month, lastDate),
   dayToDayMonth: (context, date, lastDate, month) => dayRun(context, month, date, month, lastDate),
   today: ({ today }) => days(today),

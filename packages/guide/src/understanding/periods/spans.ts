@@ -20,13 +20,16 @@ export const months = (year: number, first: number, count = 1): Period[] =>
     return { kind: 'month', year: year + Math.floor(elapsed / 12), month: mod(elapsed, 12) + 1 };
   });
 
-export const days = (from: CivilDate, count = 1): Period[] => [{ kind: 'days', from, to: addDays(from, count - 1) }];
+export const days = (from: CivilDate, count = 1): Period[] => [
+  { kind: 'days', from, to: addDays(from, count - 1) },
+];
 
 export const decade = (offset: number): Period[] => [{ kind: 'decade', offset }];
 
 export const monthOf = (date: CivilDate): number => Number(date.slice(5, 7));
 
-const lengthOfMonth = (year: number, month: number): number => new Date(Date.UTC(year, month, 0)).getUTCDate();
+const lengthOfMonth = (year: number, month: number): number =>
+  new Date(Date.UTC(year, month, 0)).getUTCDate();
 
 export const isMonth = (month: number): boolean => month >= 1 && month <= 12;
 

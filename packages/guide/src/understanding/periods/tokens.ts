@@ -29,10 +29,15 @@ const withMonthsApart = (words: string): string =>
   words.replace(/([一二三四五六七八])([二三四五六七八九])月/g, '$1月,$2月');
 
 const withPillarYears = (words: string): string =>
-  words.replace(/(..)(?:年| year)/g, (whole, name: string) => (isPillar(name) ? `p${indexOfPillar(name)}` : whole));
+  words.replace(/(..)(?:年| year)/g, (whole, name: string) =>
+    isPillar(name) ? `p${indexOfPillar(name)}` : whole,
+  );
 
 /** Writes every name of a number, month, season, weekday or year as digits, so that phrases can carry it. */
 export function withTimeTokens(words: string): string {
-  const named = TOKENS.reduce((rest, [names, written]) => names.replaceIn(rest, written), NOT_PERIODS.replaceIn(words, '-'));
+  const named = TOKENS.reduce(
+    (rest, [names, written]) => names.replaceIn(rest, written),
+    NOT_PERIODS.replaceIn(words, '-'),
+  );
   return withDigits(withEnglishDigits(withPillarYears(withMonthsApart(named))));
 }

@@ -3,9 +3,11 @@ const WHO = '(i|sb|we|they)';
 const WHOSE = '(my|sb|our|their)';
 const IS = '(am i|is sb|are we|are they|i am|sb is)';
 const HOW_TO = `(how (do|can|should|could|would|might|does) ${WHO}|how to|help (me|sb) [to]|ways to|(want|need|like|trying) to|(tips|advice) (on|for|to)|teach me to|can ${WHO} [ever|learn to])`;
-const WHEN = '(when (will|does|do|is|would|should|can|am|are|did|was|might)|when$|(which|what) ~ (year|years|month|months|age|season|decade|period)|how (long|soon|much longer))';
+const WHEN =
+  '(when (will|does|do|is|would|should|can|am|are|did|was|might)|when$|(which|what) ~ (year|years|month|months|age|season|decade|period)|how (long|soon|much longer))';
 const KIND_OF = '(kind|sort|type) of';
-const GOOD = '(good|best|better|lucky|luckiest|auspicious|favourable|favorable|right|ideal|suitable|safe|decent|nice|strongest)';
+const GOOD =
+  '(good|best|better|lucky|luckiest|auspicious|favourable|favorable|right|ideal|suitable|safe|decent|nice|strongest)';
 
 export const SMALL_TALK = {
   recall: `what (did|have|were) (we|i|you) ~ (talk*|discuss*|ask*|cover*|suggest*), (do you|you) remember, remind me what, where (were we|did we leave), (our|the) (last|previous) (chat|conversation), you (tell|told|say|said) ~ last time`,

@@ -1,7 +1,8 @@
 // By now numbers are digits, March is "m3" and the Rat is "a0". Earlier meanings take their words first.
 const DAY = '[the] #(st|nd|rd|th|)';
 const TO = '(to|through|thru|until|till)';
-const DECADE = '(decade|luck (pillar|cycle|period|decade|phase)|10 year [luck] (cycle|pillar|period|luck)|da yun|dayun|(big|major) (luck|cycle))';
+const DECADE =
+  '(decade|luck (pillar|cycle|period|decade|phase)|10 year [luck] (cycle|pillar|period|luck)|da yun|dayun|(big|major) (luck|cycle))';
 const COMING = '(next|coming|upcoming|following)';
 
 // prettier-ignore

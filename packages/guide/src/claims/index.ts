@@ -1,0 +1,2 @@
+export * from './claimChecker';
+export type { ClaimFault, ClaimSubject } from './types';
