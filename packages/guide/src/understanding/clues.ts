@@ -1,7 +1,7 @@
 import { TURN_LIMITS, type Move, type Question, type Turn } from '@astrology/contract/turn';
-import { findTerms } from '../glossary';
 import { firstMeaning } from '../phrases';
 import { speaksOfSelf, type Message } from './message';
+import { termsIn } from './terms';
 import { AREAS, MOVES, SIGNALS, TRAITS, TROUBLES } from './vocabulary';
 
 /** What a message says by itself, before anything is inherited. */
@@ -37,6 +37,6 @@ export function cluesOf(
     trait: firstMeaning(TRAITS, message.words),
     trouble: firstMeaning(TROUBLES, message.words),
     area: firstMeaning(AREAS, message.words),
-    terms: findTerms(message.nameless).slice(0, TURN_LIMITS.terms),
+    terms: termsIn(message.words).slice(0, TURN_LIMITS.terms),
   };
 }

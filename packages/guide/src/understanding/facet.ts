@@ -14,6 +14,9 @@ export const topicOf = (facet: Facet): Topic =>
 const cue = (group: keyof typeof CUES, { message }: Clues): Facet | null =>
   firstMeaning<Facet>(CUES[group], message.words);
 
+const readingCue = (clues: Clues): Facet | null =>
+  cue('growth', clues) ?? cue('relationship', clues) ?? cue('temperament', clues) ?? cue('career', clues);
+
 const NATURE_IN: Record<Area, Facet> = {
   work: 'atWork',
   love: 'inLove',
@@ -29,11 +32,9 @@ const aboutTheGuide: Rule = (clues) => cue('smalltalk', clues);
 const aboutTheAnswer: Rule = (clues, last) => {
   if (!clues.move || clues.move === 'compare') return null;
   if (last?.topic === 'dates' && singleDays(clues.periods).length > 0) return 'checkDay';
-  const turnsElsewhere =
-    clues.move === 'elaborate' &&
-    last?.topic !== 'timing' &&
-    (cue('growth', clues) ?? cue('temperament', clues) ?? cue('career', clues));
-  return turnsElsewhere ? null : 'same';
+  const asksForMore = clues.move === 'elaborate' || clues.move === 'example';
+  const named = asksForMore && clues.personal ? readingCue(clues) : null;
+  return named && named !== last?.facet ? null : 'same';
 };
 
 const choosingDays: Rule = (clues, last) => {
@@ -61,19 +62,9 @@ const explaining: Rule = (clues, last) => {
   const namesTerm = terms.length > 0 || message.says('theArt');
   const fact = cue('explain', clues);
   if (fact) return fact;
-  if (personal)
-    return terms.length > 0 &&
-      periods.length === 0 &&
-      !clues.trait &&
-      message.says('possession') &&
-      !(
-        cue('temperament', clues) ??
-        cue('relationship', clues) ??
-        cue('career', clues) ??
-        cue('growth', clues)
-      )
-      ? 'hasTerm'
-      : null;
+  const asksIfPresent =
+    terms.length > 0 && periods.length === 0 && !clues.trait && message.says('possession');
+  if (personal) return asksIfPresent && !readingCue(clues) ? 'hasTerm' : null;
   if (message.says('unknownTerm') && !message.says('backReference')) return 'define';
   if (!namesTerm || message.says('forecast')) return null;
   return message.says('definition') || last?.facet === 'define' ? 'define' : null;

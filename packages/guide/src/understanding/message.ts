@@ -9,9 +9,7 @@ const PRONOUNS = ['he', 'she', 'anyone'] as const;
 export type Pronoun = (typeof PRONOUNS)[number];
 
 export interface Message {
-  /** As typed, less people's names, so that May is no month and 高兴 no mood. */
-  nameless: string;
-  /** Plain words in which every other person reads "sb" or "某人". */
+  /** Plain words in which every other person reads "sb" or "某人", so that May is no month. */
   words: string;
   language: Language;
   pronouns: Pronoun[];
@@ -54,7 +52,6 @@ export function readMessage(text: string, spans: readonly MentionSpan[], usual: 
     .replace(/((我们?家?|某人)的?)+某人/g, '某人');
   const singular = kept.replace(/其他|他们/g, '');
   return {
-    nameless,
     words,
     language,
     pronouns: PRONOUNS.filter((pronoun) => SIGNALS[pronoun].foundIn(singular)),
