@@ -30,7 +30,7 @@ export const datePickSchema = z.object({
   otherPersonIds: z.array(idSchema).max(DATE_LIMITS.people - 1),
   from: civilDateSchema,
   to: civilDateSchema,
-  /** Where the event is held. Without it, hours are reckoned at the user's current place. */
+  /** Where the event is held. Without it no hours are offered. */
   place: placeSchema.optional(),
   filter: z
     .object({

@@ -1,11 +1,11 @@
 import { isYellowPath, pathGodOf, type PathGod } from '../almanac';
-import { HOUR_MS, MINUTE_MS, formatWallTime, wallTimeOf, type CivilDate, type Instant } from '../civil';
+import { HOUR_MS, MINUTE_MS, formatWallTime, wallTimeOf, type CivilDate, type WallTime } from '../civil';
 import { BRANCHES, branchOf, branchesClash, branchesCombine, branchesShareFrame, elementOf } from '../ganzhi';
 import { horseOf, indexOfSign, pillarOfHour, punishedBy, salaryOf, stemOf } from '../ganzhi';
 import type { Branch, Pillar } from '../ganzhi';
-import { solarMomentOfSundial, wallTimeIn, type Locality } from '../time';
+import { solarMomentOfSundial, type Locality } from '../time';
 import { isKilling, isNobleOf } from './stemRules';
-import type { JudgedDay, Participant, Purpose } from './types';
+import type { JudgedDay, Participant, Purpose, Tier } from './types';
 
 type DayPillars = Pick<JudgedDay, 'date' | 'pillar' | 'monthPillar' | 'yearPillar'>;
 
@@ -29,12 +29,11 @@ export interface JudgedHour {
   /** What rejects the hour, if anything does. */
   fault: HourFault | null;
   points: number;
+  tier: Tier;
 }
 
+/** Both are `HH:mm`. */
 export interface ClockSpan {
-  start: Instant;
-  end: Instant;
-  /** `HH:mm` on the place's clocks. */
   from: string;
   to: string;
 }
@@ -89,30 +88,32 @@ export function judgeHours(
     const merits = meritsOf(branch, day.pillar);
     const points =
       merits.length + (isYellowPath(pathGod) ? 1 : 0) - (punishedBy(dayBranch) === branch ? 2 : 0);
-    return { pillar, pathGod, merits, fault: faultOf(pillar, day, purpose, people), points };
+    const fault = faultOf(pillar, day, purpose, people);
+    const standing = points > 0 ? 'recommended' : 'plain';
+    return { pillar, pathGod, merits, fault, points, tier: fault ? 'avoid' : standing };
   });
 }
 
-/** A double hour of true solar time on the place's clocks, to the minute. 子 opens on the evening before. */
-export function clockSpanOf(date: CivilDate, hour: Pillar, place: Locality): ClockSpan {
+/** A double hour on the place's clocks, or on the sundial if there is no place. 子 opens the evening before. */
+export function clockSpanOf(date: CivilDate, hour: Pillar, place: Locality | null): ClockSpan {
   const middle = wallTimeOf(date, '00:00') + 2 * indexOfSign(branchOf(hour)) * HOUR_MS;
-  const instantAt = (solar: number): Instant =>
-    Math.round(solarMomentOfSundial(solar, place).instant / MINUTE_MS) * MINUTE_MS;
-  const clockAt = (instant: Instant): string =>
-    formatWallTime(wallTimeIn(place.tzName, instant)).slice(11, 16);
-  const [start, end] = [instantAt(middle - HOUR_MS), instantAt(middle + HOUR_MS)];
-  return { start, end, from: clockAt(start), to: clockAt(end) };
+  const clockAt = (solar: WallTime): string => {
+    const clock = place ? solarMomentOfSundial(solar, place).clock : solar;
+    return formatWallTime(clock + MINUTE_MS / 2).slice(11, 16);
+  };
+  return { from: clockAt(middle - HOUR_MS), to: clockAt(middle + HOUR_MS) };
 }
 
-/** The best daytime hours, the best first. There may be none. */
+/** The best daytime hours, the best first. None without a place, and none on a day to avoid. */
 export function bestHours(
-  day: DayPillars,
+  day: JudgedDay,
   purpose: Purpose,
   people: readonly Participant[],
-  place: Locality,
+  place: Locality | null,
 ): BestHour[] {
+  if (!place || day.tier === 'avoid') return [];
   return judgeHours(day, purpose, people)
-    .filter(({ pillar, fault, points }) => !fault && points > 0 && DAYTIME.includes(branchOf(pillar)))
+    .filter(({ pillar, tier }) => tier === 'recommended' && DAYTIME.includes(branchOf(pillar)))
     .sort((a, b) => b.points - a.points)
     .slice(0, BEST_HOUR_COUNT)
     .map(({ pillar, merits }) => ({ pillar, merits, ...clockSpanOf(day.date, pillar, place) }));

@@ -1,9 +1,6 @@
-import type { DayFacts } from '@astrology/contract/dates';
 import type { Citation } from '@astrology/contract/library';
 import type { Language } from '@astrology/contract/primitives';
 import type { JudgedDay, Purpose, Reason } from '@astrology/engine/dates';
-import { branchOf, type Pillar } from '@astrology/engine/ganzhi';
-import { signName } from '../terms';
 import { bookSentence } from './bookSentences';
 import { personalSentence } from './personalSentences';
 import { dateSource, sourceKeyOf } from './sources';
@@ -68,15 +65,3 @@ export function mainReasons(reasons: readonly ExplainedReason[]): ExplainedReaso
 
 export const withSource = ({ text, source }: ExplainedReason, language: Language): string =>
   language === 'zh' ? `${text}（${source}）` : `${text} (${source})`;
-
-export function hourName(pillar: Pillar, language: Language): string {
-  const { en, zh } = signName(branchOf(pillar));
-  return language === 'zh' ? `${zh}时` : `${en} hour`;
-}
-
-export const hoursText = (hours: DayFacts['hours'], language: Language): string =>
-  hours
-    .map(({ pillar, from, to }) =>
-      language === 'zh' ? `${hourName(pillar, 'zh')} ${from}–${to}` : `${from}–${to}`,
-    )
-    .join(language === 'zh' ? '、' : ', ');

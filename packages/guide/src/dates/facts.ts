@@ -15,7 +15,7 @@ import {
 import { rangeFrom, rangeProblem, rankDays, type DateRange, type JudgedDay } from '@astrology/engine/dates';
 import type { Locality } from '@astrology/engine/time';
 
-const USUAL_RANGE_DAYS = 30;
+export const USUAL_RANGE_DAYS = 30;
 
 /** The range searched when none is named: a month, or as much as the plan allows. */
 export const usualRange = (from: CivilDate, plan: Plan): DateRange =>
@@ -45,10 +45,10 @@ export function dateFactsFor(slots: DateSlots, asker: Asker): DateFacts {
   if (problem) return { outcome: problem, purpose, ...range };
 
   const people = asker.people.map(({ id, chart }) => participantOf(id, chart));
-  const withHours = (day: JudgedDay): DayFacts => {
-    const hours = asker.place && day.tier !== 'avoid' ? bestHours(day, purpose, people, asker.place) : [];
-    return { ...day, hours: hours.map(({ pillar, merits, from, to }) => ({ pillar, merits, from, to })) };
-  };
+  const withHours = (day: JudgedDay): DayFacts => ({
+    ...day,
+    hours: bestHours(day, purpose, people, asker.place),
+  });
   const ranked = rankDays(judgeRange(range, purpose, people), { ...NO_FILTER, weekdays });
   const named = slots.days.length === 0 && range.from === range.to ? [range.from] : slots.days;
   return {

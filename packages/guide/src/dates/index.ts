@@ -1,6 +1,8 @@
 export * from './explain';
 export * from './facts';
+export { weekdayName } from './format';
+export * from './hours';
 export * from './names';
 export * from './passages';
 export * from './reply';
-export { dateSource } from './sources';
+export * from './summary';
