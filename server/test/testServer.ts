@@ -41,7 +41,7 @@ function clientOf(app, context, session) {
 }
 
 /**
- * The real server on an in-memory database, or on a fresh PostgreSQL schema when DATABASE_URL is set.
+ * The real server on an in-memory database, or on a fresh PostgreSQL one when DATABASE_URL is set.
  * `env` holds settings; every other option goes to `createServer`.
  */
 export async function startTestServer({ env = {}, ...options } = {}) {

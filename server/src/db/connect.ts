@@ -30,13 +30,16 @@ export function connectPostgres(connectionString: string): Database {
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
   // Counts and bigint columns arrive as numbers, as they do from SQLite.
   pool.on('connect', (client) => client.setTypeParser(pg.types.builtins.INT8, Number));
-  // The pool replaces an idle connection that drops; with no listener the drop would end the process.
+  // The pool replaces a connection that drops, idle or in use. Unheard, the drop would end the process.
+  pool.on('connect', (client) => client.on('error', () => undefined));
   pool.on('error', () => undefined);
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 
+export const sqliteFileIn = (folder: string): string => join(folder, 'astrology.sqlite');
+
 export function connectDatabase({ DATABASE_URL, DATA_DIR }: Settings): Database {
   if (DATABASE_URL) return connectPostgres(DATABASE_URL);
   mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
-  return connectSqlite(join(DATA_DIR, 'astrology.sqlite'));
+  return connectSqlite(sqliteFileIn(DATA_DIR));
 }

@@ -55,7 +55,7 @@ const en = {
 
 const zh: typeof en = {
   tag: 'zh-Hans',
-  brand: 'Chinese Astrology Ai',
+  brand: '命理智询',
   forgot: '忘记密码？',
   modes: {
     signIn: { title: '欢迎', lead: '请登录；初次使用请先注册。', submit: '登录' },
