@@ -12,7 +12,9 @@ export const accountExportSchema = z.object({
   exportedAt: timestampSchema,
   user: userSchema,
   records: z.object(
-    Object.fromEntries(COLLECTION_NAMES.map((name): [string, z.ZodType] => [name, z.array(schemaOf(name))])),
+    Object.fromEntries(
+      COLLECTION_NAMES.map((name): [string, z.ZodType] => [name, z.array(schemaOf(name)).default([])]),
+    ),
   ),
 });
 export type AccountExport = z.infer<typeof accountExportSchema>;
