@@ -7,12 +7,18 @@ import { isFollowUp } from './resolving/followUp';
 import { withoutNegated } from './resolving/negation';
 import { offersOf, questionKey, questionOf, spansOf } from './resolving/outcome';
 import { resolvePhrase } from './resolving/phrase';
-import { withoutIdlePronouns } from './resolving/pronouns';
+import { withoutIdlePronouns, withPronounsAbsorbed } from './resolving/pronouns';
 import type { Referent, Scene } from './resolving/referent';
 import { withQuestionsSettled } from './resolving/settle';
 import type { MentionContext, Mentions, PersonOffer, WhichQuestion } from './types';
 
-const REVISIONS = [withAppositionsJoined, withoutIdlePronouns, withoutNegated, withQuestionsSettled];
+const REVISIONS = [
+  withPronounsAbsorbed,
+  withAppositionsJoined,
+  withoutIdlePronouns,
+  withoutNegated,
+  withQuestionsSettled,
+];
 
 function referentsOf(setting: Omit<Scene, 'earlier'>): Referent[] {
   const earlier: Referent[] = [];
@@ -34,6 +40,15 @@ function answerTo(
   return given?.length && !standing?.length ? undefined : standing;
 }
 
+/** "My son" goes on meaning the son whom the last turn was about. */
+function stillInView({ candidates }: WhichQuestion, { previous = [] }: MentionContext): string[] | undefined {
+  const inView = candidates.filter((id) => previous.includes(id));
+  return inView.length === 1 ? inView : undefined;
+}
+
+const isPlainlyWorded = ({ phrase }: Referent): boolean =>
+  phrase.terms.every(({ traits }) => Object.keys(traits).length === 0);
+
 function decide(
   referents: readonly Referent[],
   passage: Passage,
@@ -52,7 +67,8 @@ function decide(
     }
     const key = questionKey(referent, passage);
     const question = ask.get(key) ?? questionOf(referent, key, passage);
-    const answer = answerTo(question, context);
+    const answer =
+      answerTo(question, context) ?? (isPlainlyWorded(referent) ? stillInView(question, context) : undefined);
     if (answer) for (const id of answer) attach.add(id);
     else ask.set(key, question);
   }

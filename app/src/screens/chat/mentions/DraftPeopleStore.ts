@@ -100,7 +100,7 @@ export class DraftPeopleStore {
     const picked = this.saved([...this.pinned]).map(({ id }) => id);
     return resolveMentions(text, this.archive.people, {
       ...choices,
-      previous: picked.length > 0 ? picked : previous,
+      previous: picked.length > 0 ? picked : previous.filter((id) => !this.removed.has(id)),
       today: localToday(),
     });
   }

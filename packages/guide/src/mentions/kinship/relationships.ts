@@ -32,4 +32,6 @@ export function relationshipAt(path: Path): Relationship {
 
 /** Relatives, friends and colleagues belong in the archive. A landlord or a friend's husband does not. */
 export const isWorthOffering = (path: Path): boolean =>
-  path[0] !== undefined && (isFamily(path) || (path.length === 1 && path[0].link in BROADER_TIES));
+  path[0] !== undefined &&
+  ((isFamily(path) && (path.length === 1 || path[0].bond !== 'ex')) ||
+    (path.length === 1 && path[0].link in BROADER_TIES));

@@ -72,6 +72,16 @@ export const CHINESE_KIN: Listing[] = [
     free: '枕边人,我家那位,我们家那位,家里那位,屋企嗰位',
     owned: '恋人,家属,情人',
   }),
+  kin('spouse|boss', { free: '我家领导,家里领导' }),
+  ...Object.entries({
+    spouse: '夫妻,夫妇,两口子,小两口,老两口,两公婆',
+    'father|son': '父子,爷俩',
+    'father|daughter': '父女',
+    'mother|son': '母子',
+    'mother|daughter': '母女',
+    brother: '兄弟俩,哥俩',
+    sister: '姐妹俩,姐俩',
+  }).map(([notation, pairs]) => kin(notation, { free: joined('我们,咱们,我哋,我俩', pairs) })),
   kin('boyfriend', { free: '男朋友,男友,男票,男盆友,未婚夫,nanpengyou', owned: '条仔' }),
   kin('girlfriend', { free: '女朋友,女友,女票,女盆友,未婚妻,nvpengyou', owned: '条女' }),
 

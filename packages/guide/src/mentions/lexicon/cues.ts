@@ -28,9 +28,10 @@ export const COMPOUND_AFTER = opening(
 /** A kind of person rather than someone: "as a mother", 当妈. */
 export const GENERIC_BEFORE = ending(
   `(?:an?|any|every|no|some|another|many|most|such|your|whose|other)(?: (?:good|bad|better|great|terrible|single|new|working|only|young|strict|supportive|loyal|real|true|stay at home|first time|perfect|rich))*
-   as|being|become|becoming|make|making|made`,
+   as|being|become|becoming|make|making|made|(?:represents?|stands? for|symboli[sz]es?|signif(?:y|ies)|governs?|rules?|word for|called)(?: the)?`,
   `(?:当|做|作为|身为|成为|为人|当上|当了|做了|当好|做好|变成)(?:一?[个名位])?(?:好|合格的|称职的|新手)?
    (?:是|算|像)一?[个名位](?:好|坏|合格的|称职的)?|单亲|单身|全职|新手|职场|[你您]们?的?|很多|许多|有些|有的|别的|其他|一般|天下|现在的
+   代表|象征|对应|表示|叫做|称为|(?:十神|[正偏][财官印]|七杀|食神|伤官|比肩|劫财|[星宫柱爻卦])(?:就|是不)?[是为指看主]
    (?:什么样|怎样|怎么样|啥样|哪种|这样|那样|这种|那种|点样|类型|合适|适合|靠谱|出生|年生|时生)[的嘅]|什么|^我(?:是|系|排行|在家排行)(?:家里的?|家中的?)?`,
 );
 
@@ -67,7 +68,8 @@ export const ONE_OF_BEFORE = ending('(?<!each |every |which )one of');
 export const ELDER_OF_BEFORE = ending('(?:older|elder|oldest|eldest|first) of(?: the)?');
 export const YOUNGER_OF_BEFORE = ending('(?:younger|youngest|baby|last) of(?: the)?');
 export const PLURAL_AFTER = opening('', '们|哋|俩');
-export const SIDE_AFTER = /^(?:on|from) (?:my |the )?(?:(m[a-z]+)|[fdp][a-z]+)(?: 's)? side\b/;
+export const SIDE_AFTER =
+  /^(?:on|from) (?:my |our |his |her |their |the )?(?:(m[a-z]+)|[fdp][a-z]+)(?: 's)? side\b/;
 
 /** After "my sons", these show that an apostrophe was left out. */
 export const POSSESSION_AFTER = opening(
@@ -86,7 +88,7 @@ export const NAMED_OWNER_BEFORE = new RegExp(
 export const FAMILIAR_NAME = `[老小阿][${SURNAMES}]`;
 
 export const NEGATION_BEFORE = ending(
-  `(?<!why |or |if |whether |is it |does |is |will )not(?: about| for| with)?|(?:isnt|wasnt|aint) about|(?:it|this|that) (?:isnt|wasnt)|wrong|nor
+  `(?<!why |or |if |whether |is it |does |is |will )not(?: about| for| with)?|(?:isnt|wasnt|aint) about|(?:it|this|that) (?:isnt|wasnt)|wrong
    (?:not|wasnt|werent|stop|stopped|done) (?:asking|talking|worried|thinking|here|interested)(?: to talk| to ask)? (?:about|for|in)(?<!stop thinking about|stop talking about)
    (?:dont|didnt|do not|did not|never) (?:mean|say|ask about|ask for|include|read|look at|use|bring up|mention|attach|care about)
    (?:(?:dont|do not) (?:want|need) to|dont wanna|no need to|lets not|let 's not|rather not) (?:talk about|discuss|hear about|ask about|look at|read|include|know about|bring up)
@@ -118,7 +120,7 @@ const SLIP = either(
   '不对|不是|不+|错了|[说打写搞]错了?|[讲打]错咗?|唔系|唔啱|我是说|我说的是|应该是|口误|算了',
 );
 const FILLER = either(
-  'oh|um+|er+|uh|hm+|just|its|it is|lets do|do',
+  'the|oh|um+|er+|uh|hm+|just|its|it is|lets do|do',
   '[哦噢啊呃额哎嗯呀是系]|还是|先|看看?|看下',
 );
 /** All that stands between two people when the second replaces the first. */
@@ -156,3 +158,8 @@ export const SWEARING = opening(
   '他?妈的(?!八字|命|运|性格|脾气|身体|生日|五行|日主|事|话|意思|态度|想法|关系|流年|[爸妈哥姐弟妹])',
 );
 export const SWEARING_BEFORE = ending('', '[真太我你]');
+export const ELDER_AND_YOUNGER = /大的.{1,8}小的/;
+/** "Mums at the gate" are mums in general; "mums birthday" is Mum's. */
+export const GENERAL_PLURAL_AFTER = opening(
+  'at|in|of|on|who|are|were|have|do|dont|can|and|with|like|these|everywhere|always|never|tend',
+);

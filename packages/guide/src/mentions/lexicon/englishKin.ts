@@ -23,16 +23,19 @@ export const ENGLISH_KIN: Listing[] = [
   }),
   kin('parent', { owned: 'parent' }),
   kin('mother|father', { noun: 'parents', owned: 'folks, rents, olds, parentals, old folks' }, PLURAL),
-  kin('husband', { household: 'hubby, hubbie, hubs, hubster, dh', noun: 'husband', owned: 'man i married' }),
+  kin('husband', {
+    household: 'hubby, hubbie, hubs, hubster, dh, man i married, him indoors',
+    noun: 'husband',
+  }),
   kin('wife', {
-    household: 'wifey, wifie, missus, missis, wife',
-    owned: 'mrs, dw, good lady, woman i married',
+    household: 'wifey, wifie, missus, missis, wife, woman i married, her indoors',
+    owned: 'mrs, dw, good lady',
   }),
   kin('spouse', { noun: 'spouse' }),
   kin('mate', {
+    free: 'my so, my oh',
     noun: 'partner',
-    owned:
-      'other half, better half, significant other, life partner, so, oh, sweetheart, lover, bae, boo, sweetie',
+    owned: 'other half, better half, significant other, life partner, sweetheart, lover, bae, boo, sweetie',
   }),
   kin('male-mate', { owned: 'man, fella, guy, bloke' }),
   kin('female-mate', { owned: 'lady, woman' }),
@@ -52,7 +55,11 @@ export const ENGLISH_KIN: Listing[] = [
   kin('child', { household: 'twins' }, { plural: true, twin: true }),
   kin('child', { noun: 'firstborn', owned: 'first born' }, { rank: 1 }),
   kin('child', { owned: 'second born, secondborn' }, { rank: 2 }),
-  kin('child', { household: 'baby, newborn, little one, bub, wee one' }, { rank: 'last' }),
+  kin(
+    'child',
+    { household: 'baby, baby of the family, newborn, little one, bub, wee one' },
+    { rank: 'last' },
+  ),
   kin('son', { noun: 'son', owned: 'boy, lad, little man, little guy, ds' }),
   kin('daughter', { noun: 'daughter', owned: 'girl, lass, princess, dd, dotter' }),
   kin('son', { household: 'boys' }, PLURAL),
@@ -83,7 +90,13 @@ export const ENGLISH_KIN: Listing[] = [
 
   kin('mate.mother', { household: `${inLaw(MOTHER)}, mil, motherinlaw, monster in law` }),
   kin('mate.father', { household: `${inLaw(FATHER)}, fil, fatherinlaw` }),
-  kin('mate.parent', { household: `${inLaw('parents')}, in laws, inlaws` }, PLURAL),
+  kin(
+    'mate.parent',
+    {
+      household: `${inLaw('parents, mother and father, father and mother, mum and dad, mom and dad')}, in laws, inlaws`,
+    },
+    PLURAL,
+  ),
   kin('mate.sister|sibling.wife|mate.sibling.wife', { noun: `${inLaw('sister, sis')}, sil` }),
   kin('mate.brother|sibling.husband|mate.sibling.husband', { noun: `${inLaw('brother, bro')}, bil` }),
   kin('mate.sister|sibling.wife', { noun: inLaw('sisters') }, PLURAL),

@@ -7,13 +7,21 @@ export const NUMBER_WORDS = [
 ];
 
 const STRANGERS = `
+  ${joined('a, this, that, some', 'woman, man, guy, lady, bloke', ' ')}
   someone, somebody, anyone, anybody, everyone, everybody, someone else, everyone else, other people
   stranger, driver, doctor, nurse, therapist, dentist, lawyer, coach, hairdresser, barber, waiter, cashier
   astrologer, fortune teller, monk, priest, author, writer, poet, blogger, influencer, youtuber, celebrity
   actor, actress, singer, hero, heroine, protagonist, emperor, empress, king, queen, prince, president, crush
   confucius, mencius, laozi, lao tzu, zhuangzi, sun tzu, buddha, liu bowen, shao yong, zhuge liang`;
 
+const SIDES = joined(
+  joined('on, from', 'my, our, his, her, their, the', ' '),
+  joined('mum, mom, mother, dad, father', "'s side, s side"),
+  ' ',
+);
+
 const IDIOMS = `
+  ${SIDES}, they say, they call it, the us, let us
   ${joined("mother's, mothers, father's, fathers, children's, childrens, grandparents", 'day', ' ')}
   mother nature, mother earth, earth mother, mother tongue, mother lode, mother of pearl, mother of all, mother hen
   mother teresa, mother goose, queen mother, father time, father christmas, founding father, founding fathers

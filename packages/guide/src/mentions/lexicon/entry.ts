@@ -10,6 +10,10 @@ export interface Traits {
   /** Birth order, from 1. */
   rank?: number | 'middle' | 'last';
   ages?: readonly [youngest: number, oldest: number];
+  /** The last digits of the birth year. */
+  yearEnding?: string;
+  /** The zodiac animal, from 0 for the Rat. */
+  animal?: number;
   bond?: Step['bond'];
   plural?: boolean;
   count?: number;

@@ -26,7 +26,7 @@ export const SMALL_TALK = opening(
 
 export const CARRIES_ON = holding(
   `(?:^|[,.] )(?:and|but|so|then|also|why|how come|what if|what about|how about|anything|which|who)|that|those|it|more|else|example|instead|again|elaborate|explain|plain english|simpler|go on|each other|both|together|our
-   (?:should|can|could|do) i (?:do|say|help|handle|respond|approach|start)|advice|tips?`,
+   (?:should|can|could|do) i (?:do|say|help|handle|respond|approach|start|word|phrase|put|bring|raise|explain|reply|react|apologi[sz]e|support|encourage|cope|fix)|advice|tips?`,
   '^(?:那|咁|还有|然后|所以|可是|但是|为什么|为啥|点解|再|如果|要是)|呢\\.?$|具体|详细|细说|细讲|展开|继续|接着|例子|举个?例|怎么办|咋办|点算|怎么做|怎么[帮说劝]|建议|化解|这样|这种|这点|这个|这几|谁更|相处|白话|简单点|没听?懂',
 );
 
@@ -46,4 +46,10 @@ export const PAIRED_BETWEEN = exactly(
 export const ASKS_MORE = holding(
   'what about|how about|and (?:in|next|for)|what (?:should|can) i|why|when',
   '呢|怎么|为什么|什么时候',
+);
+
+/** A question that stands on its own, however short: "Should I move?", 哪天适合理发. */
+export const SELF_CONTAINED = holding(
+  'i|im|my|(?:good|best|lucky|auspicious) (?:day|date)s?',
+  '我|哪天|吉日|日子',
 );

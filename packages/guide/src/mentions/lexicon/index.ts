@@ -1,8 +1,9 @@
+import { parsePaths } from '../kinship/path';
 import { CHINESE_KIN } from './chineseKin';
 import { CHINESE_WORDS } from './chineseWords';
 import { ENGLISH_KIN } from './englishKin';
 import { ENGLISH_WORDS } from './englishWords';
-import type { Listing, Traits } from './entry';
+import { spellingsIn, type Listing, type Traits } from './entry';
 
 export const LISTINGS: Listing[] = [...ENGLISH_WORDS, ...ENGLISH_KIN, ...CHINESE_WORDS, ...CHINESE_KIN];
 
@@ -28,3 +29,17 @@ export const DESCRIBING_KIN = new Map<string, Traits>([
   ['teen', { ages: [13, 19] }],
   ['宝贝', {}],
 ]);
+
+/** What a word may mean when nobody fits its usual sense. */
+export const SECOND_READINGS = new Map(
+  Object.entries({
+    'female-mate': 'girl, old lady, 姑娘, 丫头',
+    'male-mate': 'boy, old man, 老头, 老头儿, 老汉',
+    mate: 'baby, 宝宝, 宝贝, bb',
+    father: '老头子',
+    'son.wife': '媳妇, 媳妇儿',
+    'male-friend': 'bro, 兄弟',
+    'female-friend': '姐妹, 姊妹',
+    boss: '老大',
+  }).flatMap(([notation, words]) => spellingsIn(words).map((word) => [word, parsePaths(notation)] as const)),
+);

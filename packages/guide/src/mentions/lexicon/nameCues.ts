@@ -6,7 +6,7 @@ export const TIME_BEFORE = ending(
   `in|by|until|till|since|during|before|after|this|next|last|every|early|late|mid|through|at|(?:end|start|month|middle|beginning|rest|week|half|\\d+(?:st|nd|rd|th)?) of|\\d+(?:st|nd|rd|th)?|born|(?:${MONTHS}) (?:or|and|to)|(?:in|from|between) [a-z]+ (?:or|and|to)`,
 );
 export const TIME_AFTER = opening(
-  `\\d{1,4}(?:st|nd|rd|th)?|the \\d+[a-z]*|(?:or|and|to) (?:${MONTHS})|holidays?|wedding|solstice|weather|birthday
+  `\\d{1,4}(?:st|nd|rd|th)?|the \\d+[a-z]*|(?:or|and|to) (?:${MONTHS})|holidays?|wedding|solstice|weather|birthday|(?:looks?|looking|be|going to be|shaping up)(?: like)? for (?:me|my|us)|(?:hold|bring|have in store)s?(?: for)? (?:me|my|us)
    (?:(?:or|and) [a-z]+ )?(?:is |be |was |looks? like |going to be )?(?:an?|the|my) (?:[a-z]+ ){0,2}(?:month|time|season|date|period)
    (?:(?:or|and) [a-z]+ )?(?:is |be |looks? )?(?:good|better|best|bad|lucky|ok|auspicious) (?:for (?:an?|the|[a-z]+ing|travel)|to)|or [a-z]+ for`,
 );

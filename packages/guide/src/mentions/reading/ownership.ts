@@ -13,11 +13,11 @@ function isWishedFor(term: Term, before: string): boolean {
   return (link === 'mate' || link === 'child' || link === 'friend') && cue.WISHED_BEFORE[link].test(before);
 }
 
-function ownerBeforeGenitive(before: string): Ownership {
+function ownerBeforeGenitive({ usage }: Term, before: string): Ownership {
   const owner = before.replace(/[的嘅]$/, '');
   if (owner === before) return 'stranger';
   if (cue.DESCRIPTION_BEFORE.test(owner)) return 'mine';
-  return cue.NAMED_OWNER_BEFORE.test(owner) ? 'stranger' : 'doubtful';
+  return usage !== 'free' || cue.NAMED_OWNER_BEFORE.test(owner) ? 'stranger' : 'doubtful';
 }
 
 /** Whose relative a kin word is when no possessive says so. */
@@ -27,15 +27,25 @@ export function ownershipOf(passage: Passage, term: Term): Ownership {
   if (/^of (?:mine|ours)\b/.test(after) || cue.HAVING_BEFORE.test(before))
     return term.usage === 'owned' && !term.traits.count && !after.startsWith('of') ? 'unclear' : 'mine';
   if (cue.GENERIC_BEFORE.test(before) || isWishedFor(term, before)) return 'nobody';
-  if (term.usage === 'owned')
-    return term.traits.count && cue.CLIPPED_BEFORE.test(before) ? 'mine' : 'unclear';
-  if (cue.CONTRACTION_BEFORE.test(before)) return 'mine';
-  if (cue.OWNER_BEFORE.test(before)) return ownerBeforeGenitive(before);
-  if (term.usage === 'free') return 'mine';
-  if (/^of\b/.test(after)) return 'stranger';
+  if (
+    (term.traits.animal !== undefined || term.traits.yearEnding) &&
+    !/那|这/.test(passage.between(term.from, term.to))
+  )
+    return 'nobody';
   const isSingledOut = Boolean(
     term.traits.count ?? term.traits.rank ?? term.traits.seniority ?? term.traits.other,
   );
+  if (term.usage === 'owned') {
+    const isDefinite =
+      term.head.from > term.from && (cue.CLIPPED_BEFORE.test(before) || cue.ARTICLE_BEFORE.test(before));
+    return isSingledOut && isDefinite ? 'mine' : 'unclear';
+  }
+  if (term.paths.length === 0 && cue.ELDER_AND_YOUNGER.test(before + passage.after(term.from))) return 'mine';
+  if (cue.CONTRACTION_BEFORE.test(before)) return 'mine';
+  if (cue.OWNER_BEFORE.test(before)) return ownerBeforeGenitive(term, before);
+  if (term.usage === 'free')
+    return term.hasAddedS && cue.GENERAL_PLURAL_AFTER.test(after) ? 'nobody' : 'mine';
+  if (/^of\b/.test(after)) return 'stranger';
   if (cue.ARTICLE_BEFORE.test(before)) return term.usage === 'household' || isSingledOut ? 'mine' : 'unclear';
   const isGeneralPlural = term.traits.plural && !isSingledOut && !/^$|\band$/.test(before);
   return cue.CLIPPED_BEFORE.test(before) && !isGeneralPlural ? 'mine' : 'unclear';
@@ -54,5 +64,6 @@ export function isFigurative(passage: Passage, phrase: Phrase): boolean {
   )
     return true;
   const mayDescribeNoun = last?.paths.length === 0 && !/(?:one|那个|my eldest|my youngest)$/.test(words);
-  return mayDescribeNoun && !cue.NO_NOUN_AFTER.test(after) && !PERSON_AFTER.test(after);
+  const isPaired = cue.ELDER_AND_YOUNGER.test(passage.before(phrase.from) + words + after);
+  return mayDescribeNoun && !isPaired && !cue.NO_NOUN_AFTER.test(after) && !PERSON_AFTER.test(after);
 }

@@ -2,7 +2,7 @@ import { parsePaths } from '../kinship/path';
 import { DESCRIBING_KIN } from '../lexicon';
 import type { Entry, Traits } from '../lexicon/entry';
 import { NOT_SLIPS } from '../lexicon/names';
-import { ageAt } from './ages';
+import { birthAt } from './births';
 import { nameAt, type NameBook, type NameMeaning } from './names';
 import type { Passage, Stretch } from './Passage';
 import { vocabulary } from './vocabulary';
@@ -19,10 +19,10 @@ export interface Token extends Stretch {
 const CHILD = parsePaths('child');
 const LONGEST_KIN_WORD = 4;
 
-function ageToken(passage: Passage, from: number): Token | undefined {
-  const found = ageAt(passage, from);
+function birthToken(passage: Passage, from: number): Token | undefined {
+  const found = birthAt(passage, from);
   if (!found) return undefined;
-  const traits: Traits = { ages: [found.age, found.age] };
+  const { traits } = found;
   return passage.isChineseAt(found.to - 1)
     ? { from, to: found.to, meaning: { kind: 'modifier', traits } }
     : {
@@ -33,17 +33,24 @@ function ageToken(passage: Passage, from: number): Token | undefined {
       };
 }
 
-function misspeltKinAt({ units }: Passage, from: number): WordMatch<Entry> | undefined {
-  const [unit, ...rest] = units.slice(from, from + LONGEST_KIN_WORD);
-  const slip = unit && !NOT_SLIPS.has(unit.text) && vocabulary().findKinSlip(unit.text);
-  const match = slip && vocabulary().entries.longestAt([{ ...unit, text: slip.word }, ...rest], 0);
-  return match ? { ...match, to: from + match.to } : undefined;
+function misspeltKinAt({ units }: Passage, from: number, isKinDue: boolean): WordMatch<Entry> | undefined {
+  const unit = units[from];
+  if (unit?.script !== 'latin' || NOT_SLIPS.has(unit.text)) return undefined;
+  const unstretched = unit.text.replace(/([a-z])\1{2,}/g, '$1');
+  const text =
+    unstretched === unit.text ? isKinDue && vocabulary().findKinSlip(unit.text)?.word : unstretched;
+  const match =
+    text &&
+    vocabulary().entries.longestAt([{ ...unit, text }, ...units.slice(from + 1, from + LONGEST_KIN_WORD)], 0);
+  return match && match.value.kind === 'kin' ? { ...match, to: from + match.to } : undefined;
 }
 
-/** Misspellings are only looked for where a kin word is due, or "bother" and "rather" would be family. */
-const expectsKin = (last: Token | undefined, at: number): boolean =>
-  last?.to === at &&
-  ['mine', 'genitive', 'modifier'].includes(last.describes ? 'modifier' : last.meaning.kind);
+/** Misspellings are only looked for where a kin word is due, or half the dictionary would be family. */
+function expectsKin(passage: Passage, last: Token | undefined, at: number): boolean {
+  if (last?.to === at)
+    return last.describes !== undefined || ['mine', 'genitive', 'modifier'].includes(last.meaning.kind);
+  return at === 0 && passage.wordAt(at).length > 5;
+}
 
 function tokenAt(
   passage: Passage,
@@ -53,9 +60,9 @@ function tokenAt(
 ): Token | undefined {
   const known = vocabulary().entries.longestAt(passage.units, from);
   const name = names && nameAt(passage, from, names, known?.to ?? from);
-  const special = name ?? ageToken(passage, from);
+  const special = name ?? birthToken(passage, from);
   if (special) return special;
-  const match = known ?? (expectsKin(last, from) ? misspeltKinAt(passage, from) : undefined);
+  const match = known ?? misspeltKinAt(passage, from, expectsKin(passage, last, from));
   if (!match) return undefined;
   const { value: meaning, to, hasAddedS } = match;
   return {

@@ -1,5 +1,6 @@
 import type { Member } from '../archive/Household';
 import { implies, withLast, type Path } from '../kinship/path';
+import { SECOND_READINGS } from '../lexicon';
 import { CANTONESE_READINGS } from '../lexicon/chineseKin';
 import { CANTONESE } from '../lexicon/cues';
 import { preferring, type Scene, type Selection } from './referent';
@@ -12,7 +13,7 @@ function loosened(path: Path): Path[] {
   return step.wed && !step.bond ? [withLast(path, { wed: undefined })] : [];
 }
 
-/** Everyone whom a kin word may mean, eldest first. Unsure when only a regional reading finds them. */
+/** Everyone whom a kin word may mean, eldest first. Unsure when another reading of the word finds someone. */
 export function candidatesFor(
   paths: readonly Path[],
   word: string,
@@ -20,8 +21,12 @@ export function candidatesFor(
 ): Selection {
   const exact = household.at(paths);
   const members = exact.length > 0 ? exact : household.at(paths.flatMap(loosened));
-  const regional = members.length === 0 && CANTONESE_READINGS.get(word);
-  if (regional && CANTONESE.test(passage.folded)) return { members: household.at(regional), isSure: false };
+  const regional =
+    CANTONESE_READINGS.has(word) && CANTONESE.test(passage.folded) ? CANTONESE_READINGS.get(word) : undefined;
+  const others = household.at(
+    regional ?? (members.length === 0 ? SECOND_READINGS.get(word) : undefined) ?? [],
+  );
+  if (others.length > 0) return { members: [...members, ...others], isSure: false };
   return { members, isSure: true };
 }
 

@@ -17,7 +17,7 @@ function peersOf(member: Member, { household }: Scene): readonly Member[] {
 }
 
 function groupInView(scene: Scene): readonly Member[] | undefined {
-  const groups = [...recent(scene).map(({ peers, members }) => peers ?? members), scene.previous];
+  const groups = [...recent(scene).map(({ members }) => members), scene.previous];
   return groups
     .map((group) => (group.length === 1 ? group.flatMap((member) => peersOf(member, scene)) : group))
     .find((group) => group.length > 1);
@@ -44,7 +44,6 @@ export function resolveEllipsis(phrase: Phrase, { traits }: Term, scene: Scene):
   return {
     phrase,
     ...selection,
-    peers,
     missing: phrase.root.kind === 'mine' && peers.length === 0 && traits.rank ? CHILD : [],
   };
 }

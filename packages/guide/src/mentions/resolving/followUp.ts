@@ -11,5 +11,5 @@ export function isFollowUp({ folded, units }: Passage): boolean {
   if ([cue.NEW_SUBJECT, cue.ABOUT_THE_USER, cue.GENERAL_QUESTION].some((each) => each.test(folded)))
     return false;
   if (cue.SMALL_TALK.test(folded)) return cue.ASKS_MORE.test(folded);
-  return words <= FRAGMENT_WORDS || cue.CARRIES_ON.test(folded);
+  return cue.CARRIES_ON.test(folded) || (words <= FRAGMENT_WORDS && !cue.SELF_CONTAINED.test(folded));
 }

@@ -1,4 +1,4 @@
-import { ageOn } from '@astrology/engine/civil';
+import { ageOn, yearOf } from '@astrology/engine/civil';
 import type { Member } from '../archive/Household';
 import type { Traits } from '../lexicon/entry';
 import { oneOf, preferring, type Scene, type Selection } from './referent';
@@ -51,20 +51,37 @@ function aged(
   return members.filter((_, at) => distances[at] === nearest);
 }
 
+const RAT_YEAR = 1900;
+const LATEST_NEW_YEAR = '02-20';
+
+/** People date their animal from either new year, so an early birthday may claim the year before. */
+function isOfAnimal(birthDate: string, animal: number): boolean {
+  const yearsOn = (yearOf(birthDate) - RAT_YEAR - animal) % 12;
+  return yearsOn === 0 || (yearsOn === 1 && birthDate.slice(5) <= LATEST_NEW_YEAR);
+}
+
+/** Those whose birth fits a stated age, year or animal. */
+export function bornAs(
+  members: readonly Member[],
+  { ages, yearEnding, animal }: Traits,
+  { today }: Scene,
+): readonly Member[] {
+  if (yearEnding)
+    return members.filter(({ person }) => String(yearOf(person.birthDate)).endsWith(yearEnding));
+  if (animal !== undefined) return members.filter(({ person }) => isOfAnimal(person.birthDate, animal));
+  return ages && today ? aged(members, ages, today) : members;
+}
+
 /** Cuts those whom a kin word fits, given eldest first, down to those its traits describe. */
 export function narrow(fitting: readonly Member[], traits: Traits, scene: Scene): Selection {
-  const { rank, ages, twin, plural, count } = traits;
-  let members = fitting;
+  const { rank, twin, plural, count } = traits;
+  let members = bornAs(fitting, traits, scene);
+  if (members.length === 0) return { members: fitting, isSure: false };
   if (twin) {
     const isTwin = ({ person }: Member): boolean =>
       person.birthDate === scene.household.user?.birthDate || bornOn(fitting, person.birthDate).length > 1;
     if (!members.some(isTwin)) return { members, isSure: false };
     members = preferring(members, isTwin);
-  }
-  if (ages && scene.today) {
-    const ofAge = aged(members, ages, scene.today);
-    if (ofAge.length === 0) return { members, isSure: false };
-    members = ofAge;
   }
   if (!plural) return oneOf(rank ? ranked(members, rank, scene) : members);
   if (count && rank)

@@ -1,3 +1,4 @@
+import { isFamily } from '../kinship/path';
 import { LIST_BETWEEN } from '../lexicon/cues';
 import type { PronounEntry } from '../lexicon/entry';
 import { isFigurative, ownershipOf } from '../reading/ownership';
@@ -11,7 +12,10 @@ import { resolveChain, THE_USER } from './relatives';
 function fromPronoun(phrase: Phrase, pronoun: PronounEntry, scene: Scene): Referent | undefined {
   const antecedent = antecedentOf(phrase, pronoun, scene);
   const [term] = phrase.terms;
-  if (!term) return antecedent ? undefined : carriedBy(phrase, pronoun, scene);
+  if (!term)
+    return antecedent
+      ? { ...outsider(phrase), repeats: antecedent, gender: pronoun.gender }
+      : carriedBy(phrase, pronoun, scene);
   if (pronoun.refers === 'userAndOther') return fromUser(phrase, term, scene);
   const relative = resolveChain(phrase, antecedent ?? carriedBy(phrase, pronoun, scene), scene);
   // "My sister is worn out by her kids" is about the sister. "My brother and his wife" is about both.
@@ -44,9 +48,9 @@ function fromUnstatedOwner(phrase: Phrase, term: Term, scene: Scene): Referent |
     case 'doubtful':
       return { ...fromUser(phrase, term, scene), isSure: false, missing: [] };
     case 'unclear':
-      return scene.household.called(scene.passage.between(term.from, term.to)).length > 0
-        ? fromUser(phrase, term, scene)
-        : outsider(phrase);
+      if (scene.household.called(scene.passage.between(term.from, term.to)).length > 0)
+        return fromUser(phrase, term, scene);
+      return term.paths.every(isFamily) ? undefined : outsider(phrase);
     case 'stranger':
       return outsider(phrase);
     case 'nobody':

@@ -1,6 +1,7 @@
 import { agree } from '../kinship/path';
 import type { PronounEntry } from '../lexicon/entry';
 import { EDITORIAL_WE_AFTER, PAIRED_BETWEEN } from '../lexicon/followUpCues';
+import type { Passage } from '../reading/Passage';
 import type { Phrase } from '../reading/phrases';
 import { oneOf, outsider, recent, type Referent, type Scene } from './referent';
 
@@ -48,4 +49,19 @@ export function withoutIdlePronouns(referents: readonly Referent[]): Referent[] 
         referent.phrase.root.kind === 'pronoun' &&
         referent.phrase.root.refers === 'several'),
   );
+}
+
+/** A later pronoun can say which was meant: "Alex from work, she's so blunt". 他 is too loosely used for that. */
+export function withPronounsAbsorbed(referents: readonly Referent[], passage: Passage): Referent[] {
+  const telling = referents.filter(
+    ({ repeats, gender, phrase }) => repeats && gender && passage.wordAt(phrase.from) !== '他',
+  );
+  const genders = new Map(telling.reverse().map(({ repeats, gender }) => [repeats, gender]));
+  return referents
+    .filter(({ repeats }) => !repeats)
+    .map((referent) => {
+      const gender = genders.get(referent);
+      if (!gender || referent.members.length < 2) return referent;
+      return { ...referent, ...oneOf(referent.members.filter(({ person }) => person.gender === gender)) };
+    });
 }

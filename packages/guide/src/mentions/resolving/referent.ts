@@ -15,12 +15,12 @@ export interface Referent extends Selection {
   phrase: Phrase;
   /** The paths that the words describe. */
   paths?: readonly Path[];
-  /** Those the kin word fits before birth order is applied, for a later "the younger one". */
-  peers?: readonly Member[];
   /** One path for each person to offer. */
   missing?: readonly Path[];
   /** The name given to a missing person: "my friend Sarah". */
   name?: string;
+  /** For a pronoun, the earlier phrase of this message that it stands for. */
+  repeats?: Referent;
   gender?: Gender;
   isPlural?: boolean;
 }

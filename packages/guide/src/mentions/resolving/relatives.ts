@@ -1,16 +1,17 @@
 import type { Member } from '../archive/Household';
 import { compose } from '../kinship/compose';
-import { isSiblingOrCousin, seniorityOf, shapeOf, withLast, type Path } from '../kinship/path';
+import { isSiblingOrCousin, seniorityOf, shapeOf, type Path } from '../kinship/path';
 import { isWorthOffering } from '../kinship/relationships';
 import { ELDER_OF_BEFORE, ONE_OF_BEFORE, YOUNGER_OF_BEFORE } from '../lexicon/cues';
 import type { Traits } from '../lexicon/entry';
+import { birthAfter } from '../reading/births';
 import type { Phrase } from '../reading/phrases';
 import { pathsOfTerm } from '../reading/termPaths';
 import type { Term } from '../reading/terms';
 import { candidatesFor, likeliest } from './candidates';
 import { withoutLastMentioned } from './ellipsis';
-import { narrow } from './narrow';
-import { outsider, type Referent, type Scene } from './referent';
+import { bornAs, narrow } from './narrow';
+import { oneOf, outsider, type Referent, type Scene, type Selection } from './referent';
 
 /** Whose relative comes next: the user, or the person the chain has reached. */
 export type Owner = Pick<Referent, 'members' | 'paths'>;
@@ -18,6 +19,7 @@ export const THE_USER: Owner = { members: [], paths: [[]] };
 
 /** Past this many links, the readings multiply and nobody is meant in earnest. */
 const LONGEST_CHAIN = 4;
+const MOST_OWNERS = 4;
 
 function traitsOf({ traits, paths }: Term, before: string): Traits {
   const single = { ...traits, plural: false };
@@ -49,41 +51,46 @@ function missingAmong(paths: readonly Path[], isAnyFound: boolean, { household }
     : paths.filter(isWorthOffering).slice(0, 1);
 }
 
+function select(peers: readonly Member[], paths: readonly Path[], term: Term, scene: Scene): Selection {
+  const { traits } = term;
+  const pool = traits.other ? withoutLastMentioned(peers, scene) : peers;
+  const found = narrow(traits.plural ? pool : likeliest(pool, paths), traits, scene);
+  if (found.members.length < 2 || traits.plural) return found;
+  const described = bornAs(found.members, birthAfter(scene.passage, term.to), scene);
+  return described.length > 0 ? oneOf(described) : found;
+}
+
+/**
+ * Of two grandmothers, "Nana" is the one saved as Nana. A nickname that is not true kinship, such as 妹妹
+ * for a daughter, competes with the real sister unless "my" settles it.
+ */
+function withNicknames(found: Selection, called: readonly Member[], { root }: Phrase): Selection {
+  if (called.length === 0) return found;
+  const both = found.members.filter((member) => called.includes(member));
+  if (both.length > 0) return oneOf(both);
+  return root.kind === 'mine' && found.members.length > 0 ? found : oneOf([...found.members, ...called]);
+}
+
 function follow(owner: Owner, term: Term, phrase: Phrase, scene: Scene): Referent {
   const { passage, household } = scene;
   const said = pathsOfTerm(passage, term);
-  const paths = compose(
-    owner.paths ?? owner.members.slice(0, LONGEST_CHAIN).flatMap(({ places }) => places),
-    said,
-    household.couple,
-  );
-  const word = owner === THE_USER ? passage.between(term.head.from, term.to) : '';
-  const called = term.from === term.head.from ? household.called(word) : [];
+  const starts = owner.paths ?? owner.members.slice(0, MOST_OWNERS).flatMap(({ places }) => places);
+  const paths = compose(starts, said, household.couple);
   const traits = traitsOf(term, passage.before(phrase.from));
+  const word = owner === THE_USER && !traits.plural ? passage.between(term.from, term.to) : '';
   const candidates = candidatesFor(paths, word, scene);
-  const peers = seenFrom(owner, said, candidates.members);
-  const pool = traits.other
-    ? withoutLastMentioned(peers, scene)
-    : traits.plural
-      ? peers
-      : likeliest(peers, paths);
-  const found = narrow(pool, traits, scene);
-  // A nickname such as 妹妹 for a daughter competes with the real sister unless "my" settles it.
-  const nicknamed =
-    phrase.root.kind === 'mine' && found.members.length > 0
-      ? []
-      : called.filter((member) => !peers.includes(member));
-  const isPetName =
-    called.length === 1 && !traits.plural && found.members.some((member) => called.includes(member));
-  const members = isPetName ? called : [...found.members, ...nicknamed];
+  const selected = select(seenFrom(owner, said, candidates.members), paths, { ...term, traits }, scene);
+  const found = withNicknames(
+    { ...selected, isSure: selected.isSure && candidates.isSure },
+    household.called(word),
+    phrase,
+  );
   return {
     phrase,
-    members,
-    isSure: isPetName || nicknamed.length > 0 ? members.length === 1 : found.isSure && candidates.isSure,
+    ...found,
     paths,
-    peers: household.at(paths.map((path) => withLast(path, { seniority: undefined }))),
-    missing: missingAmong(paths, members.length > 0, scene),
-    gender: said.length === 1 || !traits.plural ? said[0]?.at(-1)?.gender : undefined,
+    missing: missingAmong(paths, found.members.length > 0, scene),
+    gender: traits.plural ? undefined : said[0]?.at(-1)?.gender,
     isPlural: traits.plural,
   };
 }

@@ -61,6 +61,36 @@ export const FAMILIES = {
     yuefu, 欧阳明, other, m, 1956-09-09, 岳父
     jiu, 郑大海, other, m, 1958-03-27, 舅舅
     biaomei, 郑雪, other, f, 1988-01-02, 表妹`),
+  reyes: family(`
+    self, Gloria Reyes, self, f, 1959-10-03
+    art, Art Reyes, spouse, m, 1956-01-17
+    mom, Mom, mother, f, 1935-04-09
+    michael, Michael Reyes, child, m, 1984-02-02
+    kate, Katherine Doyle, child, f, 1987-08-08, Katie
+    liz, Elizabeth Reyes, child, f, 1987-08-08
+    sean, Sean Doyle, other, m, 1985-05-05, son-in-law
+    amber, Amber Reyes, other, f, 1986-06-06, daughter-in-law
+    lily, Lily Doyle, other, f, 2016-03-03, granddaughter
+    max, Max Reyes, other, m, 2014-07-07, grandson
+    owen, Owen Reyes, other, m, 2021-12-12, grandson
+    sue, Sue Alvarez, sibling, f, 1962-11-11
+    maryann, Mary Ann Fitch, friend, f, 1958-09-09`),
+  he: family(`
+    self, 何雅琴, self, f, 1987-04-04
+    gong, 唐俊, spouse, m, 1985-08-08, 大宝贝
+    ma, 妈妈, mother, f, 1962-01-15
+    ba, 何长江, father, m, 1960-03-03
+    gege, 唐一鸣, child, m, 2014-09-01, 鸣鸣
+    meimei, 唐可心, child, f, 2019-06-06, 妹妹, 小米
+    di, 何亮, sibling, m, 1992-02-02
+    xiatian, 夏天, friend, f, 1987-07-07
+    lina, 李娜, friend, f, 1986-10-10, 大学室友
+    wang, 王芳, colleague, f, 1979-05-05, 王姐
+    popo, 宋玉梅, other, f, 1959-12-12, 老公的妈妈
+    dayi, 罗秀云, other, f, 1957-04-04, 大姨
+    xiaoyi, 罗秀霞, other, f, 1968-08-18, 小姨
+    gu, 唐敏, other, f, 1990-11-11, 小姑子
+    yeye, 何有福, other, m, 1936-06-16, 爷爷`),
   leung: family(`
     self, 梁詠詩, self, f, 1989-06-18
     wai, Eric 鄧偉強, spouse, m, 1987-02-02
