@@ -1,5 +1,5 @@
 import type { KnownPerson } from '@astrology/contract/person';
-import { DOUBLE_SURNAMES, HONORIFICS, PINYIN_SURNAMES, SURNAME_TITLES } from '../lexicon/names';
+import { DOUBLE_SURNAMES, HONORIFICS, PINYIN_SURNAMES, SHORT_FORMS, SURNAME_TITLES } from '../lexicon/names';
 import type { Bearers, NameBook } from '../reading/names';
 import { slipFinder } from '../reading/slips';
 import { unitsOf } from '../reading/units';
@@ -36,6 +36,7 @@ function latinForms(words: string[]): NameForm[] {
     [proper.slice(0, 2), 'part'],
     [[...proper.slice(0, 1), ...surname], 'part'],
     [isSurnameFirst ? proper.slice(1) : [], 'part'],
+    ...(SHORT_FORMS.get(proper[0] ?? '') ?? []).map((short): NameForm => [[short], 'guess']),
     ...surname.flatMap((word) => HONORIFICS.map((title): NameForm => [[title, word], 'guess'])),
   ];
 }

@@ -58,7 +58,8 @@ export const CHINESE_KIN: Listing[] = [
   ),
   kin('husband', {
     free: '丈夫,老公,老工,劳公,夫君,外子,相公,laogong,lao gong',
-    owned: '先生,男人,当家的,老头子,死鬼,lg,队友,猪队友,官人',
+    noun: '当家的,猪队友',
+ owned: '先生,男人,老头子,死鬼,lg,队友,官人',
   }),
   kin('wife', {
     free: '妻子,老婆,老婆大人,媳妇,媳妇儿,太太,内人,内子,贱内,拙荆,爱妻,婆娘,婆姨,堂客,老破,laopo,lao po,xifu',
@@ -141,7 +142,7 @@ export const CHINESE_KIN: Listing[] = [
   kin('daughter.daughter', { free: '外孙女' }),
   kin('child.child', { owned: '孙辈,孙' }),
 
-  kin('husband.mother', { free: '婆婆,家婆,我家婆,婆母,popo' }),
+  kin('husband.mother', { free: '婆婆,家婆,我家婆,婆母,婆家妈,婆婆妈,popo' }),
   kin('husband.father', { free: '公公,家公,我家公,公爹,老公公', owned: '老爷' }),
   kin('husband.parent', { free: '公婆' }, PLURAL),
   kin('wife.mother', { free: '岳母,丈母娘,丈母,外母,岳母娘' }),

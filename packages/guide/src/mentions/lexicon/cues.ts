@@ -21,7 +21,7 @@ export const exactly = (english: string, chinese = ''): RegExp => new RegExp(`^$
 /** A kin word that begins a chart term or a compound: Spouse Palace, 母亲节. */
 export const COMPOUND_AFTER = opening(
   `palaces?|stars?|figures?|archetype|wound|issues|complex|guilt|jokes?|bod|brain|group|circle|zone|request|company|city|ship|hood
-   care|support|custody|free|friendly|rivalry|material|role|name ideas|shower|fever|vibes?|instincts?|mode`,
+   care|support|custody|free|friendly|rivalry|material|role|name ideas|shower|fever|vibes?|instincts?|mode|syndrome|stereotypes?|duties|track|trap`,
   '宫|星(?![期座盘])|爻|缘|节(?![俭约奏食省日])|持世|观(?![念察点])|辈|运(?![势气程动营])|位(?![置于])|型|式',
 );
 
@@ -31,6 +31,7 @@ export const GENERIC_BEFORE = ending(
    as|being|become|becoming|make|making|made|(?:represents?|stands? for|symboli[sz]es?|signif(?:y|ies)|governs?|rules?|word for|called)(?: the)?`,
   `(?:当|做|作为|身为|成为|为人|当上|当了|做了|当好|做好|变成)(?:一?[个名位])?(?:好|合格的|称职的|新手)?
    (?:是|算|像)一?[个名位](?:好|坏|合格的|称职的)?|单亲|单身|全职|新手|职场|[你您]们?的?|很多|许多|有些|有的|别的|其他|一般|天下|现在的
+   (?:电视剧?|小说|电影|剧|书|新闻|故事|视频|节目|综艺|段子)[里中上]面?的?|(?<![我有])(?:[男女][人生命]|的人)的?
    代表|象征|对应|表示|叫做|称为|(?:十神|[正偏][财官印]|七杀|食神|伤官|比肩|劫财|[星宫柱爻卦])(?:就|是不)?[是为指看主]
    (?:什么样|怎样|怎么样|啥样|哪种|这样|那样|这种|那种|点样|类型|合适|适合|靠谱|出生|年生|时生)[的嘅]|什么|^我(?:是|系|排行|在家排行)(?:家里的?|家中的?)?`,
 );
@@ -88,11 +89,11 @@ export const NAMED_OWNER_BEFORE = new RegExp(
 export const FAMILIAR_NAME = `[老小阿][${SURNAMES}]`;
 
 export const NEGATION_BEFORE = ending(
-  `(?<!why |or |if |whether |is it |does |is |will )not(?: about| for| with)?|(?:isnt|wasnt|aint) about|(?:it|this|that) (?:isnt|wasnt)|wrong
+  `(?<!why |or |if |whether |is it |^does |^is |^will )not(?: about| for| with)?|(?:isnt|wasnt|aint) about|(?:it|this|that) (?:isnt|wasnt)|wrong
    (?:not|wasnt|werent|stop|stopped|done) (?:asking|talking|worried|thinking|here|interested)(?: to talk| to ask)? (?:about|for|in)(?<!stop thinking about|stop talking about)
-   (?:dont|didnt|do not|did not|never) (?:mean|say|ask about|ask for|include|read|look at|use|bring up|mention|attach|care about)
+   (?:dont|didnt|do not|did not|never) (?:meant?|say|said|asked about|mentioned|ask about|ask for|include|read|look at|use|bring up|mention|attach|care about)
    (?:(?:dont|do not) (?:want|need) to|dont wanna|no need to|lets not|let 's not|rather not) (?:talk about|discuss|hear about|ask about|look at|read|include|know about|bring up)
-   (?:^|just |please |ok |and |so |lets |now )(?:forget|ignore|skip|drop|exclude|remove)(?: about)?|never ?mind|enough (?:about|of)|leav(?:e|ing) (?:out|aside)|(?:set|setting|putting) aside
+   (?:^|just |please |ok |and |so |lets |now )(?:forget|ignore|disregard|omit|scrap|park|skip|drop|exclude|remove)(?: about)?|never ?mind|enough (?:about|of)|leav(?:e|ing) (?:out|aside)|(?:set|setting|putting) aside
    instead of|rather than|except(?: for)?|excluding|(?:apart|aside) from|other than|nothing to do with|(?:everyone|everybody|all) but`,
   `(?<!是)不是(?:说|问|在说|在问|指|看|讲|关于)?|(?<!系)唔系(?:讲|问|话)?|并非
    (?:不|别|不要|不用|不想|不必|甭|唔好|唔使|唔|咪|没|没有|没在)再?(?:说|提|聊|谈|讲|扯|问|看|睇|算|考虑|分析|包括|讨论)|(?:别|不用|先不|不要|甭|唔好|唔使)[管理]

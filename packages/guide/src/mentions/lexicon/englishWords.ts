@@ -28,7 +28,7 @@ const IDIOMS = `
   holy father, heavenly father, sugar daddy, mum's the word, mom and pop, mama mia, mamma mia, mama's boy, mummy's boy
   daddy's girl, inner child, only child syndrome, middle child syndrome, child's play, kid gloves, kid you not, kid myself
   new kid, baby steps, baby step, baby boomer, son of a, son of heaven, prodigal son, like father like son
-  oh brother, oh boy, oh man, my oh my, old wives, uncle sam, bob's your uncle, agony aunt, fairy godmother
+  oh brother, oh boy, oh man, my oh my, old wives, uncle sam, big brother is watching, sister act, band of brothers, brothers in arms, brother's keeper, mommy issues, daddy issues, who's the boss, like a boss, trophy wife, soccer mom, tiger mom, tiger mum, tiger mother, tiger parent, dog mom, dog mum, cat mom, cat mum, plant mom, fur baby, poster child, wild child, problem child, golden child, whiz kid, bob's your uncle, agony aunt, fairy godmother
   grandfather clock, granny flat, granny smith, own boss, final boss, girl boss, own best friend, man's best friend
   parents evening, kids these days, boys will be boys, own man, own woman, so called, soul mate, thank you my friend
   thanks my friend, free will, good will, ill will, saving grace, ex machina`;

@@ -3,7 +3,7 @@ import { exactly, holding, opening } from './cues';
 /** These are tested on a whole message in which nobody is named. */
 export const NEW_SUBJECT = holding(
   `(?:different|new|another|separate|unrelated|general) (?:question|topic|subject|note)|chang(?:e|ing) (?:of |the )?(?:subject|topic)|unrelated|moving on|switching gears|something (?:else|different)|start over|forget (?:that|it)|enough (?:of|about) that`,
-  '换个?话题|换一个话题|换个问题|另一个问题|另外问|题外话|说点别的|聊点别的|问个别的|问点别的|转个?话题|不说这个|不聊这个|讲第二样',
+  '换个?话题|换一个话题|换个问题|另一个问题|另外问|题外话|顺便问|说点别的|聊点别的|问个别的|问点别的|转个?话题|不说这个|不聊这个|讲第二样',
 );
 
 export const ABOUT_THE_USER = holding(
@@ -15,8 +15,8 @@ export const ABOUT_THE_USER = holding(
 export const GENERAL_QUESTION = holding(
   `^(?:(?:so|and|ok|btw) (?:, )?)?(?:what (?:is|are|'s)|whats) (?:an? (?!good|better)|(?!the|that|this|it|an? |going|ahead|next|in |coming|behind|best|wrong)[a-z]+(?: [a-z]+){0,2}(?= ?\\.|$))
    difference between|who (?:is|was|wrote|invented) (?!more|the (?:more|most)|right|better)[a-z]+|define|how does (?!that|this|it)[a-z ]+ work|what does (?!that|this|it)[a-z ]+ mean(?! for)
-   solar terms?|lunar (?:date|calendar|new year)|leap month|almanac|feng shui|i ching|weather|the (?:five elements|ten gods)|(?:today|tomorrow) an? [a-z]+ day|cast a`,
-  '什么是|啥是|什么叫|啥叫|咩叫|咩系|(?<!^这|^那|这话)是(?:什么|啥)意思|有(?:什么|啥)区别|是谁|节气|黄历|农历几|闰月|风水|天气|易经|滴天髓|起一?个?卦|[今明]天(?:是|适合|宜)|怎么来的',
+   solar terms?|lunar (?:date|calendar|new year)|leap month|almanac|feng shui|i ching|weather|the (?:five elements|ten gods)|(?:today|tomorrow) an? [a-z]+ day|cast a|zi ?wei dou shu (?:is|and|or)|(?:western|chinese) (?:astrology|zodiac)|this app|are you|do you (?:store|believe|know|remember)`,
+  '什么是|啥是|什么叫|啥叫|咩叫|咩系|(?<!^这|^那|这话)是(?:什么|啥)意思|有(?:什么|啥)区别|是谁|节气|黄历|农历几|闰月|风水|天气|易经|滴天髓|起一?个?卦|[今明]天(?:是|适合|宜)|怎么来的|哪个更?准|是几号|几点|立春|冬至|你是|科学|迷信|怎么[排学]|入门|原理',
 );
 
 export const SMALL_TALK = opening(

@@ -4,6 +4,7 @@ const MONTHS = 'january|february|march|july|september|october|november|december'
 
 export const TIME_BEFORE = ending(
   `in|by|until|till|since|during|before|after|this|next|last|every|early|late|mid|through|at|(?:end|start|month|middle|beginning|rest|week|half|\\d+(?:st|nd|rd|th)?) of|\\d+(?:st|nd|rd|th)?|born|(?:${MONTHS}) (?:or|and|to)|(?:in|from|between) [a-z]+ (?:or|and|to)`,
+  '[今明去后那每]年的?|这个|整个|到了?|在|等|过了?',
 );
 export const TIME_AFTER = opening(
   `\\d{1,4}(?:st|nd|rd|th)?|the \\d+[a-z]*|(?:or|and|to) (?:${MONTHS})|holidays?|wedding|solstice|weather|birthday|(?:looks?|looking|be|going to be|shaping up)(?: like)? for (?:me|my|us)|(?:hold|bring|have in store)s?(?: for)? (?:me|my|us)

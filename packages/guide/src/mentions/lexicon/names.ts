@@ -50,3 +50,18 @@ export const PINYIN_SURNAMES = new Set(
     'wang, li, zhang, liu, chen, yang, huang, zhao, wu, zhou, xu, sun, zhu, hu, guo, lin, luo, zheng, liang, xie, tang, gao, wong, chan, cheung, leung, lau, ng, tan, lim',
   ),
 );
+
+export const CHINESE_SEASON = /[春夏秋冬]|清明|谷雨|小满|白露|[大小]雪|周末/;
+
+/** The short forms that a given name may go by. */
+export const SHORT_FORMS = new Map(
+  spellingsIn(`michael mike mikey, robert rob bob bobby, william will bill billy, elizabeth liz lizzie beth, katherine kate katie kathy, catherine cathy cath
+    james jim jimmy jamie, john johnny, jonathan jon, joseph joe joey, thomas tom tommy, daniel dan danny, david dave, richard rick ricky, charles charlie
+    christopher chris, christine chris, matthew matt, andrew andy, anthony tony, nicholas nick, benjamin ben, samuel sam, samantha sam, alexander alex
+    alexandra alex, edward ed eddie ted, stephen steve, steven steve, timothy tim, joshua josh, jacob jake, nathan nate, oliver ollie, peter pete, kenneth ken
+    gregory greg, jennifer jen jenny, jessica jess, rebecca becky becca, margaret maggie, susan sue susie, deborah deb debbie, patricia pat trish
+    victoria vicky, abigail abby, olivia liv, isabella bella izzy, charlotte lottie, stephanie steph, amanda mandy, barbara barb, zachary zach`).map((row) => {
+    const [name = '', ...forms] = row.split(' ');
+    return [name, forms];
+  }),
+);

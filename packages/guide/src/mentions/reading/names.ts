@@ -1,6 +1,6 @@
 import { POSSESSION_AFTER } from '../lexicon/cues';
 import * as cue from '../lexicon/nameCues';
-import { CALENDAR_NAMES, EVERYDAY_NAMES, NOT_SLIPS } from '../lexicon/names';
+import { CALENDAR_NAMES, CHINESE_SEASON, EVERYDAY_NAMES, NOT_SLIPS } from '../lexicon/names';
 import type { Passage, Stretch } from './Passage';
 import type { SlipFinder } from './slips';
 import { vocabulary } from './vocabulary';
@@ -49,6 +49,7 @@ function judgeChineseWord(before: string, after: string): Verdict {
 function judgeEverydayWord(passage: Passage, { from, to }: Stretch, word: string): Verdict {
   const before = passage.before(from);
   const after = passage.after(to);
+  if (passage.isChineseAt(from) && cue.TIME_BEFORE.test(before) && CHINESE_SEASON.test(word)) return 'word';
   if (passage.isChineseAt(from)) return judgeChineseWord(before, after);
   if (passage.isChineseAt(from - 1) || passage.isChineseAt(to)) return 'person';
   const isPossessive = after.startsWith("'s");

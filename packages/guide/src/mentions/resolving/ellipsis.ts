@@ -17,8 +17,8 @@ function peersOf(member: Member, { household }: Scene): readonly Member[] {
 }
 
 function groupInView(scene: Scene): readonly Member[] | undefined {
-  const groups = [...recent(scene).map(({ members }) => members), scene.previous];
-  return groups
+  const spelledOut = recent(scene).filter(({ phrase }) => phrase.terms[0]?.paths.length !== 0);
+  return [...spelledOut.map(({ members }) => members), scene.previous]
     .map((group) => (group.length === 1 ? group.flatMap((member) => peersOf(member, scene)) : group))
     .find((group) => group.length > 1);
 }

@@ -1,5 +1,6 @@
 import { ageOn, yearOf } from '@astrology/engine/civil';
 import type { Member } from '../archive/Household';
+import { withLast } from '../kinship/path';
 import type { Traits } from '../lexicon/entry';
 import { oneOf, preferring, type Scene, type Selection } from './referent';
 
@@ -78,8 +79,8 @@ export function narrow(fitting: readonly Member[], traits: Traits, scene: Scene)
   let members = bornAs(fitting, traits, scene);
   if (members.length === 0) return { members: fitting, isSure: false };
   if (twin) {
-    const isTwin = ({ person }: Member): boolean =>
-      person.birthDate === scene.household.user?.birthDate || bornOn(fitting, person.birthDate).length > 1;
+    const isTwin = ({ person, places }: Member): boolean =>
+      person.birthDate === scene.household.user?.birthDate || bornOn(scene.household.at(places.map((place) => withLast(place, { gender: undefined }))), person.birthDate).length > 1;
     if (!members.some(isTwin)) return { members, isSure: false };
     members = preferring(members, isTwin);
   }

@@ -5,13 +5,15 @@ import { isFigurative, ownershipOf } from '../reading/ownership';
 import type { Phrase } from '../reading/phrases';
 import type { Term } from '../reading/terms';
 import { resolveEllipsis } from './ellipsis';
-import { antecedentOf, carriedBy } from './pronouns';
+import { antecedentOf, carriedBy, namedOwnerFor } from './pronouns';
 import { oneOf, outsider, type Referent, type Scene } from './referent';
 import { resolveChain, THE_USER } from './relatives';
 
 function fromPronoun(phrase: Phrase, pronoun: PronounEntry, scene: Scene): Referent | undefined {
   const antecedent = antecedentOf(phrase, pronoun, scene);
   const [term] = phrase.terms;
+  const owner = antecedent ? undefined : namedOwnerFor(pronoun, scene);
+  if (!term && owner) return { phrase, ...owner };
   if (!term)
     return antecedent
       ? { ...outsider(phrase), repeats: antecedent, gender: pronoun.gender }

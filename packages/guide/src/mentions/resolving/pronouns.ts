@@ -3,7 +3,7 @@ import type { PronounEntry } from '../lexicon/entry';
 import { EDITORIAL_WE_AFTER, PAIRED_BETWEEN } from '../lexicon/followUpCues';
 import type { Passage } from '../reading/Passage';
 import type { Phrase } from '../reading/phrases';
-import { oneOf, outsider, recent, type Referent, type Scene } from './referent';
+import { oneOf, outsider, recent, type Referent, type Scene, type Selection } from './referent';
 
 function fits(referent: Referent, { refers, gender }: PronounEntry): boolean {
   if (refers !== 'one') return true;
@@ -64,4 +64,11 @@ export function withPronounsAbsorbed(referents: readonly Referent[], passage: Pa
       if (!gender || referent.members.length < 2) return referent;
       return { ...referent, ...oneOf(referent.members.filter(({ person }) => person.gender === gender)) };
     });
+}
+
+/** In "Helen's husband is ill, so she is tired", the pronoun brings back someone who was only an owner. */
+export function namedOwnerFor({ gender }: PronounEntry, scene: Scene): Selection | undefined {
+  const ids = recent(scene).flatMap(({ phrase: { root } }) => (root.kind === 'name' ? root.ids : []));
+  const members = scene.household.withIds(ids).filter(({ person }) => person.gender === gender);
+  return members.length > 0 ? oneOf(members) : undefined;
 }

@@ -91,6 +91,34 @@ export const FAMILIES = {
     xiaoyi, 罗秀霞, other, f, 1968-08-18, 小姨
     gu, 唐敏, other, f, 1990-11-11, 小姑子
     yeye, 何有福, other, m, 1936-06-16, 爷爷`),
+  patel: family(`
+    self, Dev Patel, self, m, 1989-03-03
+    anya, Anya Kowalski, spouse, f, 1990-10-10, Annie
+    meera, Meera Patel, mother, f, 1963-06-06
+    raj, Raj Patel, father, m, 1959-09-09
+    ivy, Ivy Patel, child, f, 2017-02-02
+    hunter, Hunter Patel, child, m, 2020-04-04
+    penny, Penny Patel, child, f, 2024-08-08, Pip
+    arjun, Arjun Patel, sibling, m, 1985-01-01
+    kiran, Kiran Patel, sibling, m, 1987-05-05
+    nisha, Nisha Patel, sibling, f, 1994-07-07
+    drew, Drew Simmons, friend, m, 1989-11-11
+    august, August Lind, colleague, m, 1980-12-12, my boss
+    chloe, Chloé Martin, colleague, f, 1992-02-12
+    ewa, Ewa Kowalski, other, f, 1962-03-13, wife's mother
+    dada, Harilal Patel, other, m, 1934-04-14, paternal grandfather, Dadaji`),
+  tian: family(`
+    self, 田思远, self, f, 1998-05-20
+    bf, 江南, partner, m, 1996-03-08, 猪猪
+    ma, 白雪, mother, f, 1972-12-02
+    ba, 田国强, father, m, 1970-10-10
+    ge, 田思成, sibling, m, 1995-01-25
+    mei1, 田思雨, sibling, f, 2001-06-01
+    mei2, 田甜, sibling, f, 2005-09-15
+    mi, 苏晓晓, friend, f, 1998-02-14, 闺蜜
+    tong, Kevin 吴, colleague, m, 1990-04-04
+    laoye, 白德山, other, m, 1945-08-01, 姥爷
+    tangge, 田思齐, other, m, 1993-03-03, 堂哥`),
   leung: family(`
     self, 梁詠詩, self, f, 1989-06-18
     wai, Eric 鄧偉強, spouse, m, 1987-02-02
