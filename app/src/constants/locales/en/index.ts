@@ -5,6 +5,7 @@ export { chat } from './chat';
 export { common } from './common';
 export { home } from './home';
 export { library } from './library';
+export { mentions } from './mentions';
 export { people } from './people';
 export { readings } from './readings';
 export { sync } from './sync';

@@ -59,7 +59,7 @@ export const CHINESE_KIN: Listing[] = [
   kin('husband', {
     free: '丈夫,老公,老工,劳公,夫君,外子,相公,laogong,lao gong',
     noun: '当家的,猪队友',
- owned: '先生,男人,老头子,死鬼,lg,队友,官人',
+    owned: '先生,男人,老头子,死鬼,lg,队友,官人',
   }),
   kin('wife', {
     free: '妻子,老婆,老婆大人,媳妇,媳妇儿,太太,内人,内子,贱内,拙荆,爱妻,婆娘,婆姨,堂客,老破,laopo,lao po,xifu',

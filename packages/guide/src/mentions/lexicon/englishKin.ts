@@ -141,7 +141,8 @@ export const ENGLISH_KIN: Listing[] = [
   kin('roommate', { owned: 'roommate, room mate, flatmate, housemate, roomie' }),
   kin('colleague', {
     noun: 'colleague, coworker, co worker, workmate, collegue',
-    owned: 'teammate, team mate, work mate, work friend, work bestie, work buddy, friend at work, friend from work, work wife, work husband, officemate',
+    owned:
+      'teammate, team mate, work mate, work friend, work bestie, work buddy, friend at work, friend from work, work wife, work husband, officemate',
   }),
   kin('boss', {
     household: 'boss',

@@ -60,8 +60,10 @@ export const SHORT_FORMS = new Map(
     christopher chris, christine chris, matthew matt, andrew andy, anthony tony, nicholas nick, benjamin ben, samuel sam, samantha sam, alexander alex
     alexandra alex, edward ed eddie ted, stephen steve, steven steve, timothy tim, joshua josh, jacob jake, nathan nate, oliver ollie, peter pete, kenneth ken
     gregory greg, jennifer jen jenny, jessica jess, rebecca becky becca, margaret maggie, susan sue susie, deborah deb debbie, patricia pat trish
-    victoria vicky, abigail abby, olivia liv, isabella bella izzy, charlotte lottie, stephanie steph, amanda mandy, barbara barb, zachary zach`).map((row) => {
-    const [name = '', ...forms] = row.split(' ');
-    return [name, forms];
-  }),
+    victoria vicky, abigail abby, olivia liv, isabella bella izzy, charlotte lottie, stephanie steph, amanda mandy, barbara barb, zachary zach`).map(
+    (row) => {
+      const [name = '', ...forms] = row.split(' ');
+      return [name, forms];
+    },
+  ),
 );

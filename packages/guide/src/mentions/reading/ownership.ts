@@ -63,7 +63,8 @@ export function isFigurative(passage: Passage, phrase: Phrase): boolean {
     (words === '他妈' && cue.SWEARING_BEFORE.test(passage.before(phrase.from)))
   )
     return true;
-  const mayDescribeNoun = last?.paths.length === 0 && !/(?:one|那个|(?:my|our|two|three) (?:eldest|youngest))$/.test(words);
+  const mayDescribeNoun =
+    last?.paths.length === 0 && !/(?:one|那个|(?:my|our|two|three) (?:eldest|youngest))$/.test(words);
   const isPaired = cue.ELDER_AND_YOUNGER.test(passage.before(phrase.from) + words + after);
   return mayDescribeNoun && !isPaired && !cue.NO_NOUN_AFTER.test(after) && !PERSON_AFTER.test(after);
 }

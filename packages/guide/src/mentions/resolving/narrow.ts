@@ -80,7 +80,11 @@ export function narrow(fitting: readonly Member[], traits: Traits, scene: Scene)
   if (members.length === 0) return { members: fitting, isSure: false };
   if (twin) {
     const isTwin = ({ person, places }: Member): boolean =>
-      person.birthDate === scene.household.user?.birthDate || bornOn(scene.household.at(places.map((place) => withLast(place, { gender: undefined }))), person.birthDate).length > 1;
+      person.birthDate === scene.household.user?.birthDate ||
+      bornOn(
+        scene.household.at(places.map((place) => withLast(place, { gender: undefined }))),
+        person.birthDate,
+      ).length > 1;
     if (!members.some(isTwin)) return { members, isSure: false };
     members = preferring(members, isTwin);
   }

@@ -31,14 +31,19 @@ function traitsOf({ traits, paths }: Term, before: string): Traits {
 }
 
 /** "His younger brother" is not he himself, and was born after him. */
-function seenFrom(owner: Owner, said: readonly Path[], { traits }: Term, members: readonly Member[]): readonly Member[] {
+function seenFrom(
+  owner: Owner,
+  said: readonly Path[],
+  { traits }: Term,
+  members: readonly Member[],
+): readonly Member[] {
   const [anchor] = owner.members;
   if (!anchor || owner.members.length > 1) return members;
   const seniority = said[0]?.length === 1 ? said[0][0]?.seniority : undefined;
   return members.filter(
     (member) =>
       member !== anchor &&
- (!traits.twin || member.person.birthDate === anchor.person.birthDate) &&
+      (!traits.twin || member.person.birthDate === anchor.person.birthDate) &&
       (!seniority || seniorityOf(member.person.birthDate, anchor.person.birthDate) === seniority),
   );
 }
@@ -80,7 +85,12 @@ function follow(owner: Owner, term: Term, phrase: Phrase, scene: Scene): Referen
   const traits = traitsOf(term, passage.before(phrase.from));
   const word = owner === THE_USER && !traits.plural ? passage.between(term.from, term.to) : '';
   const candidates = candidatesFor(paths, word, scene);
-  const selected = select(seenFrom(owner, said, term, candidates.members), candidates.isSure ? paths : [], { ...term, traits }, scene);
+  const selected = select(
+    seenFrom(owner, said, term, candidates.members),
+    candidates.isSure ? paths : [],
+    { ...term, traits },
+    scene,
+  );
   const found = withNicknames(
     { ...selected, isSure: selected.isSure && candidates.isSure },
     household.called(word),
