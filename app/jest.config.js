@@ -5,7 +5,11 @@ function project(platform) {
   return {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.ts?(x)'],
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.js'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/setup.js',
+      '<rootDir>/test/nativePickers.js',
+    ],
     transformIgnorePatterns: [packages.replace('(?!(', `(?!(${ES_MODULES}|`), ...others],
   };
 }

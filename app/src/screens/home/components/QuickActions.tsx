@@ -36,7 +36,7 @@ export function QuickActions({ actions }: { actions: QuickAction[] }): ReactElem
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  cell: { flexGrow: 1, minWidth: '31%' },
+  cell: { flexGrow: 1, flexBasis: '30%' },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

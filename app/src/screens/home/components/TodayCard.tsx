@@ -39,7 +39,7 @@ export function TodayCard({ today }: { today: CivilDate }): ReactElement {
       <AppText size="small" tone="onHero">
         {formatDate(today, language, 'longDate')}
       </AppText>
-      <AppText size="display" serif tone="onHero">
+      <AppText size="headline" serif tone="onHero">
         {t('lunarDate', { date: lunarDateName(lunarDateOf(day))[language].toLowerCase() })}
       </AppText>
       <AppText size="small" tone="onHero">
