@@ -46,6 +46,8 @@ const hexagramOfLines = (lines: readonly boolean[]): Hexagram =>
 export const flipLines = ({ lines }: Hexagram, flipped: readonly number[]): Hexagram =>
   hexagramOfLines(lines.map((yang, index) => yang !== flipped.includes(index + 1)));
 
+export const halfOfLine = (line: number): 'lower' | 'upper' => (line <= 3 ? 'lower' : 'upper');
+
 /** 互卦: lines 2 to 4 below, and 3 to 5 above. */
 export const mutualOf = ({ lines }: Hexagram): Hexagram =>
   hexagramOfLines([...lines.slice(1, 4), ...lines.slice(2, 5)]);

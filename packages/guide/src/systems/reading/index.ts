@@ -12,7 +12,7 @@ import { readQimen } from './qimen';
 import type { ChartReading } from './verdict';
 import { readZiwei } from './ziwei';
 
-export { signedPoints, type ChartReading } from './verdict';
+export { withSign, type ChartReading } from './verdict';
 
 /**
  * A chart's overall reading by its own system's rule. A birth chart is read for the year of `date`.

@@ -38,7 +38,7 @@ const HEADLINES: Record<'season' | 'matter', Record<Outlook, Bilingual>> = {
   },
 };
 
-export const signedPoints = (points: number): string => (points < 0 ? `−${-points}` : `+${points}`);
+export const withSign = (points: number): string => (points < 0 ? `−${-points}` : `+${points}`);
 
 export function wordJudgement<Reason extends Factor>(
   scope: keyof typeof HEADLINES,

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../../components/layouts/Row';
+import { Pill } from '../../../components/ui/Pill';
+import { useAppNavigation } from '../../../navigation/routes';
+
+/** The tools that live beside the saved charts. */
+export function ChartTools(): ReactElement {
+  const { t } = useTranslation('charts');
+  const navigation = useAppNavigation();
+  return (
+    <Row wraps>
+      <Pill icon="compass" label={t('house.title')} onPress={() => navigation.navigate('FengShui')} />
+    </Row>
+  );
+}

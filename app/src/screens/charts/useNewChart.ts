@@ -1,0 +1,100 @@
+import { isNatalSystem, type Chart, type ChartSystem } from '@astrology/contract/chart';
+import type { Person, Place } from '@astrology/contract/person';
+import { YARROW_BYTES } from '@astrology/engine/hexagram';
+import { METHODS_OF, type CastSource } from '@astrology/guide/systems';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { getRandomValues } from 'expo-crypto';
+import { useEffect, type ReactNode } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDiscardGuard } from '../../navigation/guards/useDiscardGuard';
+import { useAppNavigation, useRouteParams } from '../../navigation/routes';
+import { preloadZiwei } from '../../services/charts/loadZiwei';
+import { hapticSuccess } from '../../services/device/haptics';
+import { useAppStores } from '../../store/AppStoresProvider';
+import { archiveOf } from '../../store/ArchiveStore';
+import { chartsOf } from '../../store/ChartStore';
+import { currentPlaceOf } from '../../store/CurrentPlaceStore';
+import type { Account } from '../../store/account';
+import { useAccount } from '../../store/useAccount';
+import { orderSchemaFor, type ChartOrder, type NewChartForm } from './newChartForm';
+
+export interface NewChartState {
+  form: UseFormReturn<NewChartForm, unknown, ChartOrder>;
+  people: readonly Person[];
+  /** The chosen person, when their unknown hour rules Zi Wei out. */
+  blocked: Person | undefined;
+  discardDialog: ReactNode;
+  onSystem: (system: ChartSystem) => void;
+  onPlace: (place: Place) => void;
+  onAddPerson: () => void;
+  onRectify: (person: Person) => void;
+  onSubmit: () => void;
+}
+
+function fulfil(order: ChartOrder, account: Account): Promise<Chart> {
+  const archive = archiveOf(account);
+  const person = 'personId' in order ? archive.get(order.personId) : archive.self;
+  if (!person) throw new Error('That person is no longer in the archive');
+  if ('personId' in order) return chartsOf(account).saveNatal(order.system, person);
+
+  const { method, numbers, ...cast } = order;
+  // Unlike getRandomBytes, getRandomValues never falls back to Math.random.
+  const source: CastSource =
+    method === 'yarrow'
+      ? { method, randomBytes: getRandomValues(new Uint8Array(YARROW_BYTES)) }
+      : { method, numbers };
+  return chartsOf(account).saveCast({ ...cast, source, gender: person.gender });
+}
+
+const usualMethod = (system: ChartSystem): NewChartForm['method'] =>
+  isNatalSystem(system) ? 'time' : METHODS_OF[system][0];
+
+export function useNewChart(): NewChartState {
+  const { t } = useTranslation('charts');
+  const navigation = useAppNavigation();
+  const { system = 'bazi', personId } = useRouteParams<'NewChart'>();
+  const { notices } = useAppStores();
+  const account = useAccount();
+  const [archive, here] = [archiveOf(account), currentPlaceOf(account)];
+  const form = useForm<NewChartForm, unknown, ChartOrder>({
+    defaultValues: {
+      system,
+      personId: personId ?? archive.self?.id ?? null,
+      question: '',
+      method: usualMethod(system),
+      numbers: ['', ''],
+      place: here.place,
+    },
+    resolver: (values, ...rest) => zodResolver(orderSchemaFor(values))(values, ...rest),
+  });
+  const guard = useDiscardGuard(form.watch('question').trim() !== '');
+  const chosen = archive.get(form.watch('personId'));
+
+  useEffect(preloadZiwei, []);
+  useEffect(() => {
+    if (here.place) form.setValue('place', here.place, { shouldValidate: true });
+  }, [form, here.place]);
+
+  const submit = form.handleSubmit(async (order) => {
+    const chart = await fulfil(order, account);
+    hapticSuccess();
+    guard.allowLeaving();
+    navigation.replace('ChartDetail', { chartId: chart.id });
+  });
+  return {
+    form,
+    people: archive.people,
+    blocked: form.watch('system') === 'ziwei' && chosen?.birthTime === null ? chosen : undefined,
+    discardDialog: guard.dialog,
+    onSystem: (next) => {
+      form.setValue('system', next);
+      form.setValue('method', usualMethod(next));
+      form.clearErrors();
+    },
+    onPlace: (place) => notices.watch(here.choose(place)),
+    onAddPerson: () => navigation.navigate('PersonEditor', {}),
+    onRectify: ({ id }) => navigation.navigate('Rectification', { personId: id }),
+    onSubmit: () => notices.watch(submit(), t('form.notSaved')),
+  };
+}
