@@ -67,6 +67,7 @@ export type ChartItem = z.infer<typeof chartItemSchema>;
 
 /** What Ask AI is about: one item of a chart, or the whole chart when `item` is null. */
 export const chartFocusSchema = z.object({
+  kind: z.literal('chart'),
   /** Null for a person's live chart, which is not saved. */
   chartId: idSchema.nullable(),
   personId: idSchema.nullable(),
@@ -75,7 +76,11 @@ export const chartFocusSchema = z.object({
 });
 export type ChartFocus = z.infer<typeof chartFocusSchema>;
 
-export const chartAttachmentSchema = z.object({ focus: chartFocusSchema, chart: chartFactsSchema });
+export const chartAttachmentSchema = z.object({
+  kind: z.literal('chart'),
+  focus: chartFocusSchema,
+  chart: chartFactsSchema,
+});
 export type ChartAttachment = z.infer<typeof chartAttachmentSchema>;
 
 export const noteSchema = z.object({

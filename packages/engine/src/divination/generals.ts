@@ -9,8 +9,9 @@ const GENERALS = [
 ] as const;
 export type General = (typeof GENERALS)[number];
 
+/** 天乙贵人 */
 // prettier-ignore
-const NOBLES: Record<Stem, readonly [day: Branch, night: Branch]> = {
+export const NOBLES: Record<Stem, readonly [day: Branch, night: Branch]> = {
   甲: ['丑', '未'], 乙: ['子', '申'], 丙: ['亥', '酉'], 丁: ['亥', '酉'], 戊: ['丑', '未'],
   己: ['子', '申'], 庚: ['丑', '未'], 辛: ['午', '寅'], 壬: ['巳', '卯'], 癸: ['巳', '卯'],
 };

@@ -48,6 +48,9 @@ export const flipLines = ({ lines }: Hexagram, flipped: readonly number[]): Hexa
 
 export const halfOfLine = (line: number): 'lower' | 'upper' => (line <= 3 ? 'lower' : 'upper');
 
+/** 应: the line in the same place of the other trigram. */
+export const partnerLine = (line: number): number => ((line + 2) % 6) + 1;
+
 /** 互卦: lines 2 to 4 below, and 3 to 5 above. */
 export const mutualOf = ({ lines }: Hexagram): Hexagram =>
   hexagramOfLines([...lines.slice(1, 4), ...lines.slice(2, 5)]);

@@ -16,7 +16,15 @@ import {
   type Branch,
   type Pillar,
 } from '../ganzhi';
-import { figureOf, flipLines, stackTrigrams, type Figure, type Hexagram, type LineValue } from './figure';
+import {
+  figureOf,
+  flipLines,
+  partnerLine,
+  stackTrigrams,
+  type Figure,
+  type Hexagram,
+  type LineValue,
+} from './figure';
 import { FIRST_SPIRITS, NAJIA, PALACE_STAGES, SPIRITS } from './tables';
 
 export type PalaceStage = (typeof PALACE_STAGES)[number]['stage'];
@@ -86,5 +94,5 @@ export function castLiuyao(values: readonly LineValue[], day: Pillar): LiuyaoBoa
     hidden: hidden[index] ?? null,
     changed: changed?.[index] ?? null,
   }));
-  return { palace, stage, selfLine, otherLine: ((selfLine + 2) % 6) + 1, lines, voids, ...figure };
+  return { palace, stage, selfLine, otherLine: partnerLine(selfLine), lines, voids, ...figure };
 }

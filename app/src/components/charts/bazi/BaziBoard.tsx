@@ -4,6 +4,8 @@ import { PILLAR_POSITIONS, voidBranches, type Element } from '@astrology/engine/
 import { ELEMENT_NAMES, baziTermName, signName } from '@astrology/guide/terms';
 import type { ReactElement } from 'react';
 import { Section } from '../../layouts/Section';
+import { Card } from '../../ui/Card';
+import { ElementBars } from '../ElementBars';
 import { FactList } from '../FactList';
 import { useChartWords } from '../useChartWords';
 import { BoundaryNotice } from './BoundaryNotice';
@@ -13,7 +15,7 @@ import { PillarGrid } from './PillarGrid';
 export function BaziBoard({ chart }: { chart: BaziChart }): ReactElement {
   const { t, label } = useChartWords();
   const { pillars, boundaries } = chart;
-  const { dayMaster, strength, structure, useful, interactions } = analyseChart(chart);
+  const { dayMaster, strength, structure, useful, balance, interactions } = analyseChart(chart);
   const elements = (...some: Element[]): string => label(...some.map((element) => ELEMENT_NAMES[element]));
   return (
     <>
@@ -42,6 +44,9 @@ export function BaziBoard({ chart }: { chart: BaziChart }): ReactElement {
             [t('board.voidBranches'), label(...voidBranches(pillars.day).map(signName))],
           ]}
         />
+        <Card>
+          <ElementBars shares={balance} useful={useful.element} />
+        </Card>
       </Section>
       <Section title={t('bazi.interactions')}>
         <InteractionList interactions={interactions} />

@@ -7,7 +7,7 @@ import { ChartBoard } from '../../../components/charts/ChartBoard';
 import { BoardKey } from '../../../components/charts/grid/BoardKey';
 import { ReadingSummary } from '../../../components/charts/ReadingSummary';
 import { useChartWords } from '../../../components/charts/useChartWords';
-import { CrisisCard } from '../../../components/chat/CrisisCard';
+import { CrisisHelp } from '../../../components/chat/CrisisHelp';
 import { Section } from '../../../components/layouts/Section';
 import { AppText } from '../../../components/ui/AppText';
 import { Callout } from '../../../components/ui/Callout';
@@ -21,7 +21,7 @@ export function BoardPane({ chart }: { chart: ChartFacts }): ReactElement {
     <>
       {'referral' in reading &&
         (reading.referral === 'crisis' ? (
-          <CrisisCard />
+          <CrisisHelp />
         ) : (
           <Callout tone="caution" text={REFERRAL_LINES[reading.referral][language]} />
         ))}

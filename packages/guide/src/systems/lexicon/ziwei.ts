@@ -9,7 +9,7 @@ import { lexicon } from './term';
 
 // prettier-ignore
 export const palaceTerm = lexicon<ZiweiPalaceName>({
-  命宫: ['Self', 'character and the tone of the whole chart', '本性与全盘的基调'],
+  命宫: ['Life', 'character and the tone of the whole chart', '本性与全盘的基调'],
   兄弟: ['Siblings', 'brothers, sisters and close peers', '手足与至交'],
   夫妻: ['Spouse', 'partnership and what is sought in it', '婚恋与对伴侣的期待'],
   子女: ['Children', 'children and those one brings on', '子女与晚辈'],
