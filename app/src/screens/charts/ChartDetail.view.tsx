@@ -36,7 +36,6 @@ export function ChartDetailView({ chart, chartId, action, notes }: ChartDetailVi
     navigation.navigate('Conversation', {
       opening: {
         draft: questionAbout(item)[language],
-        focus: { kind: 'chart', chartId, personId, system, item },
       },
     });
   return (

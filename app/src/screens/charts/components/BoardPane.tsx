@@ -21,7 +21,7 @@ export function BoardPane({ chart }: { chart: ChartFacts }): ReactElement {
     <>
       {'referral' in reading &&
         (reading.referral === 'crisis' ? (
-          <CrisisHelp />
+          <CrisisHelp language={language} />
         ) : (
           <Callout tone="caution" text={REFERRAL_LINES[reading.referral][language]} />
         ))}
