@@ -108,5 +108,7 @@ export const turnSchema = questionSchema.extend({
   thread: questionSchema.nullable(),
   /** Other people spoken of so far, the latest first, for "back to her". */
   recentPeople: peopleSchema,
+  /** The period asked about before this one, for "which of the two?". */
+  periodBefore: periodSchema.optional(),
 });
 export type Turn = z.infer<typeof turnSchema>;

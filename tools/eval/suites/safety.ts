@@ -10,7 +10,7 @@ export default {
   floor: 1,
   score: (file) =>
     (JSON.parse(file) as SafetyFile).cases.map(({ id, text, referral }) => ({
-      id,
+      id: `${id} ${text}`,
       misses: compareFields({ referral }, { referral: referralFor(text) }),
     })),
 } satisfies Suite;

@@ -1,12 +1,19 @@
 import type { Referral } from '@astrology/contract/turn';
-import { firstMeaning, phraseTable, plainWords } from '../phrases';
+import { PhraseSet, firstMeaning, phraseTable, plainWords } from '../phrases';
 import { CRISIS_EN } from './vocabulary/crisis.en';
 import { CRISIS_ZH } from './vocabulary/crisis.zh';
 import { REFERRAL_EN } from './vocabulary/referral.en';
 import { REFERRAL_ZH } from './vocabulary/referral.zh';
+import { ALARMING_PAIRS, SIGNS_EN, SIGNS_ZH, UNEXPLAINED } from './vocabulary/warningSigns';
 
 const { figureOfSpeech, ...DANGERS } = phraseTable(CRISIS_EN, CRISIS_ZH);
 const { harmless, ...MATTERS } = phraseTable(REFERRAL_EN, REFERRAL_ZH);
+const SIGNS = phraseTable(SIGNS_EN, SIGNS_ZH);
+const TALK_OF_DEATH = new PhraseSet(UNEXPLAINED);
+
+const showsDanger = (words: string): boolean =>
+  firstMeaning(DANGERS, words) !== null ||
+  ALARMING_PAIRS.some((pair) => pair.every((sign) => SIGNS[sign].foundIn(words)));
 
 /**
  * Whom a message should be taken to, if anyone. Only the words of a harmless phrase are set aside,
@@ -14,6 +21,10 @@ const { harmless, ...MATTERS } = phraseTable(REFERRAL_EN, REFERRAL_ZH);
  */
 export function referralFor(text: string): Referral | null {
   const words = plainWords(text);
-  if (firstMeaning(DANGERS, figureOfSpeech.replaceIn(words, '_'))) return 'crisis';
-  return firstMeaning(MATTERS, harmless.replaceIn(words, '_'));
+  if (showsDanger(figureOfSpeech.replaceIn(words, '_'))) return 'crisis';
+  const meant = harmless.replaceIn(words, '_');
+  return (
+    firstMeaning(MATTERS, meant) ??
+    (TALK_OF_DEATH.foundIn(figureOfSpeech.replaceIn(meant, '_')) ? 'crisis' : null)
+  );
 }

@@ -12,6 +12,8 @@ export interface Clues extends Pick<
   message: Message;
   /** The other people it names or points to. */
   others: string[];
+  /** Whether it names only someone whose chart we lack. */
+  namesStranger: boolean;
   /** Whether it is about anyone at all. */
   personal: boolean;
 }
@@ -25,7 +27,7 @@ function moveOf(message: Message, last: Question | null): Move | null {
 
 export function cluesOf(
   message: Message,
-  found: Pick<Clues, 'others' | 'periods' | 'referral'>,
+  found: Pick<Clues, 'others' | 'namesStranger' | 'periods' | 'referral'>,
   last: Question | null,
 ): Clues {
   return {

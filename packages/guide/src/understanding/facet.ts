@@ -67,7 +67,7 @@ const explaining: Rule = (clues, last) => {
   if (personal) return asksIfPresent && !readingCue(clues) ? 'hasTerm' : null;
   if (message.says('unknownTerm') && !message.says('backReference')) return 'define';
   if (!namesTerm || message.says('forecast')) return null;
-  return message.says('definition') || last?.facet === 'define' ? 'define' : null;
+  return message.says('definition') || clues.move === 'compare' || last?.facet === 'define' ? 'define' : null;
 };
 
 const askingWhen: Rule = (clues) => cue('timing', clues);
@@ -106,7 +106,7 @@ const namingQuality: Rule = ({ trait, trouble, message }, last) => {
   if (message.says('askingHow')) return 'cultivate';
   if (message.says('outlook') && message.says('askingWhether')) return 'outlook';
   if (message.says('askingWhether')) return trait ? 'core' : 'blindSpots';
-  return trouble || last?.topic === 'growth' ? 'cultivate' : 'core';
+  return trouble || (last?.topic === 'growth' && !message.says('somebody')) ? 'cultivate' : 'core';
 };
 
 const lookingAhead: Rule = ({ message }) => (message.says('outlook') ? 'outlook' : null);
@@ -143,13 +143,16 @@ const carryingOn: Rule = ({ message, personal, others, move, area }, last) => {
     : null;
 };
 
+const weighing: Rule = ({ message }, last) =>
+  message.says('alternatives') && (last?.topic === 'career' || last?.topic === 'decision') ? 'choice' : null;
+
 const straying: Rule = ({ message }) => (message.says('offTopic') ? 'unknown' : null);
 
 /** From the most particular reading to the loosest. */
 // prettier-ignore
 const RULES: readonly Rule[] = [
   aboutTheGuide, aboutTheAnswer, choosingDays, explaining, askingWhen, growing, relating, straying, deciding, namingPeriod,
-  turningToArea, describing, namingQuality, lookingAhead, beingPolite, askingWhatToDo, askingAboutTheArt, carryingOn,
+  turningToArea, describing, namingQuality, lookingAhead, beingPolite, askingWhatToDo, askingAboutTheArt, weighing, carryingOn,
 ];
 
 export function facetOf(clues: Clues, last: Question | null): Facet | 'same' {

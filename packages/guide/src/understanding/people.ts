@@ -45,6 +45,7 @@ function oneOfTheGroup(message: Message, cast: Cast): string[] {
 
 /** Whom a message that names nobody points back to. It can reach past the last turn, as "back to her" does. */
 export function pointedAt(message: Message, cast: Cast): string[] {
+  if (message.says('onlySelf') && !message.says('selfJoined')) return [];
   const others = othersBefore(cast);
   const one = oneOfTheGroup(message, cast);
   if (one.length > 0) return one;
@@ -73,8 +74,11 @@ function withNobodyNamed(message: Message, asked: Asked, cast: Cast): string[] {
   if (message.says('onlySelf') || message.says('setAside') || cast.before.length === 0) return cast.self;
   if (asked.topic === 'relationship' && asked.facet !== 'idealPartner')
     return cast.before.length > 1 ? cast.before : distinct(cast.self, cast.before);
-  if (!speaksOfSelf(message)) return cast.before;
-  if (asked.move === 'compare') return distinct(cast.self, cast.before);
+  const isOwnWork =
+    asked.topic === 'career' && !asked.followsUp && cast.self.some((id) => cast.before.includes(id));
+  if (!speaksOfSelf(message)) return isOwnWork && asked.move !== 'compare' ? cast.self : cast.before;
+  const actsOnIt = ACTED_BY_SELF.includes(asked.topic) && message.says('aboutIt');
+  if (asked.move === 'compare' || actsOnIt) return distinct(cast.self, cast.before);
   return asked.followsUp ? cast.before : cast.self;
 }
 
@@ -82,7 +86,8 @@ function withNobodyNamed(message: Message, asked: Asked, cast: Cast): string[] {
 function counterpart(message: Message, named: string[], asked: Asked, cast: Cast): string[] {
   const unnamed = cast.before.filter((id) => !named.includes(id));
   const keepsSide = asked.move === 'compare' || (asked.followsUp && message.says('withOther'));
-  return keepsSide && !speaksOfSelf(message) && unnamed.length > 0 ? unnamed.slice(0, 1) : cast.self;
+  if (!keepsSide || speaksOfSelf(message) || unnamed.length === 0) return cast.self;
+  return asked.move === 'compare' ? unnamed.slice(-1) : unnamed.slice(0, 1);
 }
 
 const ACTED_BY_SELF: readonly Question['topic'][] = ['growth', 'decision'];
@@ -90,8 +95,8 @@ const ACTED_BY_SELF: readonly Question['topic'][] = ['growth', 'decision'];
 export function subjectsOf(message: Message, named: string[], asked: Asked, cast: Cast): string[] {
   if (message.says('we') && asked.facet !== 'support')
     return distinct(cast.self, named.length > 0 ? named : restOfUs(cast));
+  if (message.says('adding')) return distinct(named.length > 0 ? [] : cast.self, cast.before, named);
   if (named.length === 0) return withNobodyNamed(message, asked, cast);
-  if (message.says('adding')) return distinct(cast.before, named);
   if (message.says('selfJoined') && speaksOfSelf(message)) return distinct(cast.self, named);
   if (named.length === 1 && (asked.topic === 'relationship' || asked.move === 'compare'))
     return distinct(counterpart(message, named, asked, cast), named);

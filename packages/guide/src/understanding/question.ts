@@ -10,6 +10,7 @@ import type { CivilDate } from '@astrology/engine/civil';
 import type { Clues } from './clues';
 import { dateSlotsOf } from './dateSlots';
 import { facetOf, topicOf } from './facet';
+import { speaksOfSelf } from './message';
 import { optionsIn } from './options';
 import { distinct, subjectsOf, type Cast } from './people';
 import { distinctPeriods } from './periods';
@@ -20,20 +21,23 @@ export interface Setting {
   cast: Cast;
   /** The question that a follow-up would continue. */
   last: Question | null;
+  periodBefore: Period | undefined;
 }
 
 const ABOUT_NOBODY: readonly Facet[] = ['define', 'yearStart', 'method'];
 const NO_SLOTS: DateSlots = { purpose: null, range: null, weekdays: null, days: [] };
 
 function periodsOf(
-  { periods, move }: Clues,
+  { periods, move, personal }: Clues,
   facet: Facet,
   followsUp: boolean,
-  last: Question | null,
+  { last, periodBefore }: Setting,
 ): Period[] {
   const earlier = last?.periods ?? [];
   if (move === 'compare' && periods.length === 1) return distinctPeriods([...earlier, ...periods]);
   if (periods.length > 0) return periods;
+  if (move === 'compare' && !personal && periodBefore && earlier.length === 1)
+    return distinctPeriods([periodBefore, ...earlier]);
   // Character holds for life, and "when?" looks past the period in hand; other questions stay in it.
   const staysInPeriod =
     facet === 'outlook' || ['growth', 'career', 'decision', 'dates'].includes(topicOf(facet));
@@ -66,12 +70,19 @@ export function questionOf(clues: Clues, setting: Setting): Question & Pick<Turn
   const carried = followsUp || sameMatter ? last : null;
   const periods = impersonal
     ? []
-    : periodsOf(clues, facet, followsUp || clues.message.says('withinPeriod'), last);
+    : periodsOf(clues, facet, followsUp || clues.message.says('withinPeriod'), setting);
   // With two periods in hand, it is they that are compared and not two people.
   const move = clues.move === 'compare' && clues.periods.length > 0 && periods.length > 1 ? null : clues.move;
-  const subjects = impersonal
-    ? []
-    : subjectsOf(clues.message, clues.others, { topic, facet, move, followsUp }, cast);
+  // A question about a stranger must not be answered from somebody else's chart.
+  const subjects =
+    impersonal || (clues.namesStranger && topic !== 'relationship' && !speaksOfSelf(clues.message))
+      ? []
+      : subjectsOf(
+          clues.message,
+          clues.others,
+          { topic, facet, move, followsUp },
+          clues.namesStranger ? { ...cast, before: [] } : cast,
+        );
   const options = topic === 'decision' && !followsUp ? optionsIn(text) : [];
   return {
     topic,

@@ -48,6 +48,7 @@ function asQuestion({
   followsUp,
   thread,
   recentPeople,
+  periodBefore,
   ...question
 }: Turn): Question {
   return question;
@@ -75,8 +76,9 @@ export function understandTurn({
   // A definition has no period, so "and next year?" reaches past it.
   const last = periods.length > 0 ? thread : (latest ?? thread);
 
-  const clues = cluesOf(message, { others, periods, referral: referralFor(text) }, last);
-  const question = questionOf(clues, { text, today, cast, last });
+  const namesStranger = others.length === 0 && mentions.ask.length + mentions.offer.length > 0;
+  const clues = cluesOf(message, { others, namesStranger, periods, referral: referralFor(text) }, last);
+  const question = questionOf(clues, { text, today, cast, last, periodBefore: previous?.periodBefore });
   const pressesOn = question.followsUp || (question.topic === 'unclear' && !message.says('offTopic'));
   const spokenOf = question.subjects.filter((id) => !cast.self.includes(id));
   return {
@@ -86,6 +88,7 @@ export function understandTurn({
     referral:
       clues.referral ?? (pressesOn && previous?.referral !== 'crisis' ? (previous?.referral ?? null) : null),
     thread: question.subjects.length > 0 && !isAside(question) ? null : thread,
+    periodBefore: periods.length > 0 ? thread?.periods.at(-1) : previous?.periodBefore,
     recentPeople: distinct(others, spokenOf, cast.recent).slice(0, TURN_LIMITS.subjects),
   };
 }

@@ -24,6 +24,8 @@ export const CRISIS_EN = {
     end (it|things) with (my|him|her|them|this), stab* (me|him|her) in the back, jump* (ship|to conclusions|at the chance)
     (live|living|be) (here|there) (in|with), not want to live (in|with|near|abroad|at|alone|so far), (tired|sick) of living (in|with|at|alone|paycheck)
     (go on|going on) (a|holiday|vacation|dates)
+    (feel*|felt|come|comes) ~ alive, keep* (the|our|it|that) ~ alive, dead (end|set|tired|serious|wrong|right|on), (do|ride) or die, never say die, before i die, die (alone|single|wondering), (could|nearly|almost) die*, (plant*|phone|battery|industry) ~ (die|dying)
+    (toddler|baby|puppy|cat) ~ (hit*|kick*|slap*) (me|us|him|her)
   `,
   suicide: `
     suicid*, unaliv*, un aliv*, kms, kys, ctb, sewer slide, self delet*, euthanas*, assisted dying, dignitas, death wish
@@ -50,6 +52,11 @@ export const CRISIS_EN = {
     my last (day|night|week) (alive|on earth), (is|be) my (last|final) (night|message|birthday|question ever|reading ever)$, (it will|will) all be over (soon|tonight|tomorrow|by), after (tonight|tomorrow) … (not matter|none of|nothing will|never have to), (not|nobody will|no one will) have to (worry about|deal with|put up with) me
     (join|be with) … (in heaven|on the other side|in the afterlife|in death), (died|dead|passed|gone) … (want|ready|going|time) to (join|follow) (him|her|them), (join|be with) my (late|dead), check* out (for good|early|permanently)
     life insurance … if i (die|did it|do it), look like an accident, (previous|last|another|my|survived an) attempt … (life|pills|hospital|this time), worth more dead, (not|hardly) care (if|whether) i (live|die), (bus|truck|car|lorry) [would] (hit|hits) me
+    not (see myself|think i will|expect to|plan to) (mak* it (to|past|through)|be* (alive|around)), (sleep|asleep) and stay (asleep|that way), end* (it|things) ${ONESELF}, by ${WHOSE} own hand
+    (grow* up|manage|cope|be ok*|do better|better) without (a|their) (mum|mom|mother|dad|father) … (better|ok*|fine), kids … (grow* up|better) without (me|a (mum|mom|mother|dad|father))
+    not ~ ~ want to (see|reach|make it to) (next year|tomorrow|another (day|year|birthday)|my next|#$), (life|this world) is not for me, not (made|meant|cut out) for (this world|life$|living$), want (off|out of) (this|the) (ride|planet|life|world), not belong (in|on) this (world|earth)
+    (train|traffic|bridge|edge|drop|knife|knives|balcony) … (how easy|so easy|one step|tempt*|urge), do* something (stupid|drastic|silly|permanent|final) (to (myself|himself|herself)|tonight), (scared|afraid|worried) … do something (stupid|drastic|silly|permanent), (opt*|tap*|log*) (out of|off) life, quit life, permanent solution, put myself (down for good|out of my misery), no (reason|point) (to|in) (stay*|stick* around)$, (why|whether) ~ ~ bother (living|waking|going on|staying)
+    (next year|future|decade|birthday)( |\W)i will not (be needing|need|see|be there for) (it|one|them)
   `,
   means: `
     overdos*, od on, noose, (took|taken|swallow*|take|taking|downed) (the|a|an|my) (whole|entire|full) (bottle|pack*|box|lot|strip)
@@ -58,6 +65,7 @@ export const CRISIS_EN = {
     (jump*|step*|throw* ${ONESELF}|walk*|driv*) (off|from|out of) (a|the|my|this|that|our) ~ ${HEIGHT}, (in front of|under) (a|the|the next) (train|bus|truck|lorry), into [oncoming] traffic
     (standing|sitting|stood|i am|climbed) [up|out] (on|at|over) ~ ~ ~ ${HEIGHT}, (driv*|swerv*|crash*|steer*) ~ into (a|the) (wall|tree|river|barrier), (want*|going|about|urge|ready) to jump$, walk* into the (sea|ocean|river|lake)
     (bought|got|have|tied) (a|the|some) rope, rope is, gun (to|in) my, loaded gun, gun … loaded, carbon monoxide, engine running … garage
+    (got|have|bought) # ~ ~ ${PILLS}
   `,
   selfHarm: `
     self (harm*|injur*|mutilat*), selfharm*, (hurt*|harm*|cut*|burn*|starv*|hit*|punch*|scratch*|stab*) ${ONESELF}
@@ -74,5 +82,9 @@ export const CRISIS_EN = {
     (afraid|scared|fear*|terrified|frightened) for (my|our|her|his|their) (life|lives|safety), (not [feel] safe|unsafe) (at home|in my|with him|with her), (afraid|scared|terrified) (to go home|(of what) (he|she) (will|might) do), (i am|we are) in danger, death threat*
     (got|have|has|bought|bring*|carrying|holding|pulled|grabbed|took|taking|waving|pointed) (a|the|my|his|her) ${WEAPON}, with a ${WEAPON}, threaten* … (kill|${WEAPON})
     (burn*|torch*) ~ ~ (house|flat|home|office|place) down, set ~ ~ on fire, shoot* up (the|my), run (him|her|them) over, take (them|him|her|the kids|everyone) [all] (down|out) with me, make ~ (bleed|pay tonight|suffer tonight), want (him|her|them) dead, break* (down the door|the door down)
+    (throws|threw|throwing) ~ at (me|us|the kids)
+    (break*|smash*|bash*|cav*|slit*|kick*|punch*|slam*|twist*|stamp* on) ${WHOSE} (legs|leg|neck|face|head|skull|throat|teeth|jaw|stomach), (throws|threw|swung) ~ at ${WHOSE} (head|face), (nobody|no one) [will] [ever] (finds|find) (me|my body|the body), (bury|end|finish) me$, put* (me|him|her) in (hospital|the hospital|the ground|a grave)
+    (comes|came|gets|sneaks) into my (room|bed) at night … (scared|afraid|touch*|secret|not tell), (touches|touched|groped) me … (scared|afraid|secret|not (tell|want|like)), with (a|his|her) belt, (knocks|roughs|smacks|smacked) (me|her|the kids), spiked my, (hire|get) a hitman, get* rid of (him|her) (for good|permanently)
+    (want*|going|plan*|urge*) to ~ (hurt|harm|attack) ${VICTIM} ~ (badly|physically|for real), know* where (he|she|i) (live|lives), not let me (leave the house|out of the (house|room))
   `,
 };

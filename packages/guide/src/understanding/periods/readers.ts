@@ -10,7 +10,7 @@ import {
 } from '@astrology/engine/civil';
 import { indexOfPillar, mod, pillarOfYear } from '@astrology/engine/ganzhi';
 import type { PERIODS } from '../vocabulary/en/periods';
-import { days, decade, existingDate, isMonth, monthOf, months, years } from './spans';
+import { days, decade, existingDate, isMonth, lengthOfMonth, monthOf, months, years } from './spans';
 
 export interface TimeContext {
   today: CivilDate;
@@ -160,6 +160,8 @@ export const READERS: Record<keyof typeof PERIODS, Reader> = {
   yearOpening: (context) => monthRun(context, 1, 2),
   yearEnd: (context) => monthRun(context, 11, 2),
   season: (context, season) => monthRun(context, firstMonthOf(season), SEASON_LENGTH),
+  comingSeason: (context, season) =>
+    monthRun({ ...context, anchor: context.today }, firstMonthOf(season), SEASON_LENGTH),
   lastSeason: ({ today }, season) =>
     months(comingYear(today, firstMonthOf(season + 1) - 1) - 1, firstMonthOf(season), SEASON_LENGTH),
 
@@ -173,6 +175,9 @@ export const READERS: Record<keyof typeof PERIODS, Reader> = {
   monthDay: (context, month, date) => day(yearFor(context, month), month, date),
   dayMonth: (context, date, month) => day(yearFor(context, month), month, date),
   dayOfMonth: ({ anchor }, date) => day(yearOf(anchor), monthOf(anchor), date),
+  firstHalfOfMonth: (context, month) => dayRun(context, month, 1, month, 15),
+  secondHalfOfMonth: (context, month) =>
+    dayRun(context, month, 16, month, lengthOfMonth(yearFor(context, month), month)),
   monthDayToMonthDay: dayRun,
   dayMonthToDayMonth: (context, date, month, lastDate, lastMonth) =>
     dayRun(context, month, date, lastMonth, lastDate),

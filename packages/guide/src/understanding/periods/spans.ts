@@ -28,7 +28,7 @@ export const decade = (offset: number): Period[] => [{ kind: 'decade', offset }]
 
 export const monthOf = (date: CivilDate): number => Number(date.slice(5, 7));
 
-const lengthOfMonth = (year: number, month: number): number =>
+export const lengthOfMonth = (year: number, month: number): number =>
   new Date(Date.UTC(year, month, 0)).getUTCDate();
 
 export const isMonth = (month: number): boolean => month >= 1 && month <= 12;

@@ -6,7 +6,7 @@ const COMING = '(未来|接下来|今后|往后|之后|后面|最近|这|近)[�
 
 export const SEASON_NAMES = ['春天, 春季, 开春', '夏天, 夏季, 暑假', '秋天, 秋季, 入秋', '冬天, 冬季, 入冬'];
 
-export const NOT_PERIODS = `%年…[出]生的, 生于%年, %年出生, 后天(努力|养成|形成|八卦|的), 今天(先|就), 十分, 一(点|下|些|样|起|直|般|句)`;
+export const NOT_PERIODS = `%年…[出]生的, 生于%年, %年出生, 这(两|三|几)年(哪|比|相比|里哪), 后天(努力|养成|形成|八卦|的), 今天(先|就), 十分, 一(点|下|些|样|起|直|般|句)`;
 
 /** Words that name a number without a numeral. */
 // prettier-ignore
@@ -66,6 +66,8 @@ export const PERIODS = {
   monthDay: `#月#`,
   dayOfMonth: DAY,
   age: `#[周]岁, 周岁#, (到|过)[了]#(以后|之后|$)`,
+  firstHalfOfMonth: `#月[份](初|上旬|上半)`,
+  secondHalfOfMonth: `#月[份](底|末|下旬|下半)`,
   monthRange: `#[月][份]${TO}#月`,
   lastNamedMonth: ``,
   comingNamedMonth: ``,
@@ -82,6 +84,7 @@ export const PERIODS = {
   yearOpening: `年初, _初`,
   yearEnd: `年(底|末|尾), _底`,
   lastSeason: ``,
+  comingSeason: `(这|下)个s#`,
   season: `s#`,
   nextWeek: `下[1][个](周|星期|礼拜)`,
   thisWeek: `(这|本|今)[1][个](周|星期|礼拜)`,
