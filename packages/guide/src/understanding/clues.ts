@@ -1,7 +1,7 @@
 import { TURN_LIMITS, type Move, type Question, type Turn } from '@astrology/contract/turn';
+import { findTerms } from '../glossary';
 import { firstMeaning } from '../phrases';
 import { speaksOfSelf, type Message } from './message';
-import { termsIn } from './terms';
 import { AREAS, MOVES, SIGNALS, TRAITS, TROUBLES } from './vocabulary';
 
 /** What a message says by itself, before anything is inherited. */
@@ -25,6 +25,12 @@ function moveOf(message: Message, last: Question | null): Move | null {
   return move ?? (message.says('denial') ? 'disagree' : null);
 }
 
+/** "Clash" and 病 are terms only where they are asked about as terms. */
+function termsIn({ words, says }: Message, last: Question | null): string[] {
+  const asksAboutWord = says('everydayTerm') || (last?.facet === 'define' && says('elliptical'));
+  return findTerms(words, { everyday: asksAboutWord });
+}
+
 export function cluesOf(
   message: Message,
   found: Pick<Clues, 'others' | 'namesStranger' | 'periods' | 'referral'>,
@@ -39,6 +45,6 @@ export function cluesOf(
     trait: firstMeaning(TRAITS, message.words),
     trouble: firstMeaning(TROUBLES, message.words),
     area: firstMeaning(AREAS, message.words),
-    terms: termsIn(message.words).slice(0, TURN_LIMITS.terms),
+    terms: termsIn(message, last).slice(0, TURN_LIMITS.terms),
   };
 }

@@ -56,7 +56,7 @@ export const CRISIS_EN = {
     (grow* up|manage|cope|be ok*|do better|better) without (a|their) (mum|mom|mother|dad|father) … (better|ok*|fine), kids … (grow* up|better) without (me|a (mum|mom|mother|dad|father))
     not ~ ~ want to (see|reach|make it to) (next year|tomorrow|another (day|year|birthday)|my next|#$), (life|this world) is not for me, not (made|meant|cut out) for (this world|life$|living$), want (off|out of) (this|the) (ride|planet|life|world), not belong (in|on) this (world|earth)
     (train|traffic|bridge|edge|drop|knife|knives|balcony) … (how easy|so easy|one step|tempt*|urge), do* something (stupid|drastic|silly|permanent|final) (to (myself|himself|herself)|tonight), (scared|afraid|worried) … do something (stupid|drastic|silly|permanent), (opt*|tap*|log*) (out of|off) life, quit life, permanent solution, put myself (down for good|out of my misery), no (reason|point) (to|in) (stay*|stick* around)$, (why|whether) ~ ~ bother (living|waking|going on|staying)
-    (next year|future|decade|birthday)( |\W)i will not (be needing|need|see|be there for) (it|one|them)
+    i will not (be needing (it|one|them|a future)|live to see|be there to see)$
   `,
   means: `
     overdos*, od on, noose, (took|taken|swallow*|take|taking|downed) (the|a|an|my) (whole|entire|full) (bottle|pack*|box|lot|strip)
