@@ -1,0 +1,93 @@
+import type { ChatRequest } from '@astrology/contract/chat';
+import { claimChecker } from '@astrology/guide/claims';
+import { CRISIS_HELP, REFERRAL_LINES } from '@astrology/guide/safety';
+import type { FastifyBaseLogger } from 'fastify';
+import type { LanguageModel } from '../model/languageModel';
+import { draftReply, type Draft } from './draft';
+import type { Past, WrittenAnswer } from './exchange';
+import { promptFor } from './prompt';
+import { sentencesOf } from './sentences';
+
+interface Writing {
+  model: LanguageModel | null;
+  log: FastifyBaseLogger;
+  signal: AbortSignal;
+  onText: (text: string) => void;
+}
+
+async function* checked(
+  sentences: AsyncIterable<string>,
+  { people, today, text, attachment }: ChatRequest,
+  draft: Draft,
+  log: FastifyBaseLogger,
+): AsyncIterable<string> {
+  const faultIn = claimChecker({
+    today,
+    people: people.map(({ name, relationship, chart: { gender, pillars } }) => ({
+      name,
+      relationship,
+      gender,
+      pillars,
+      isSelf: relationship === 'self',
+    })),
+    quotations: [text, draft.text, ...(attachment?.kind === 'quote' ? [attachment.quote.passage] : [])],
+  });
+  for await (const sentence of sentences) {
+    const fault = faultIn(sentence);
+    if (fault) log.warn({ fault }, 'A sentence was withheld');
+    // A withheld sentence leaves its line breaks, or two paragraphs would run together.
+    yield fault ? (/\n+$/.exec(sentence)?.[0] ?? '') : sentence;
+  }
+}
+
+/** Plans, words and checks the answer, and hands on each sentence as it passes. Throws if it breaks midway. */
+export async function writeAnswer(
+  request: ChatRequest,
+  past: Past,
+  writing: Writing,
+): Promise<WrittenAnswer> {
+  const { model, log, signal, onText } = writing;
+  const { referral, language } = request.turn;
+  let text = '';
+  const say = async (pieces: AsyncIterable<string> | string[]): Promise<void> => {
+    for await (const piece of pieces) {
+      if (signal.aborted) return;
+      if (!(text ? piece : piece.trim())) continue;
+      text += piece;
+      onText(piece);
+    }
+  };
+
+  if (referral === 'crisis') {
+    await say([CRISIS_HELP[language].body]);
+    return { text, details: null, model: null, wasStopped: false };
+  }
+
+  const draft = draftReply(request, past);
+  const writtenBy = (name: string | null): WrittenAnswer => ({
+    text,
+    details: signal.aborted ? { followUps: draft.details.followUps } : draft.details,
+    model: name,
+    wasStopped: signal.aborted,
+  });
+
+  // A question that needs a referral never reaches the model, so nothing can talk it into a verdict.
+  if (model && !referral) {
+    try {
+      await say(
+        checked(sentencesOf(model.stream(promptFor(request, past, draft), signal)), request, draft, log),
+      );
+    } catch (err) {
+      if (signal.aborted) return writtenBy(model.name);
+      if (text) throw err;
+      log.warn({ err }, 'The language model gave no answer, so the built-in writer does');
+    }
+    if (text) return writtenBy(model.name);
+  }
+
+  // A specialist speaks of days, casts and books that the check knows nothing about.
+  const sentences = sentencesOf([draft.text]);
+  await say(draft.plan ? checked(sentences, request, draft, log) : sentences);
+  if (referral) await say([`\n\n${REFERRAL_LINES[referral][language]}`]);
+  return writtenBy(null);
+}
