@@ -1,0 +1,30 @@
+import type { Focus } from '@astrology/contract/attachment';
+import { observer } from 'mobx-react-lite';
+import { View } from 'react-native';
+import { AppText } from '../../../components/ui/AppText';
+import { SPACE, themedStyles } from '../../../constants/theme';
+
+function useFocusLabel(focus: Focus): string {
+  return focus.quote.passage;
+}
+
+/** Names the passage, chart or reading that a question is about. */
+export const FocusNote = observer(function FocusNote({ focus }: { focus: Focus }) {
+  return (
+    <View style={useStyles().note}>
+      <AppText size="small" tone="muted" serif={focus.kind === 'quote'} numberOfLines={3}>
+        {useFocusLabel(focus)}
+      </AppText>
+    </View>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  note: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingLeft: SPACE.sm,
+    borderLeftWidth: 2,
+    borderLeftColor: palette.accent,
+  },
+}));
