@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { dateFactsSchema, isLongRange } from './dates';
 import { quoteSchema } from './library';
 import type { PremiumFeature } from './plans';
 
@@ -13,9 +14,19 @@ export const ATTACHMENT_KINDS = ['quote', 'dates', 'chart', 'reading'] as const;
 /** The facts that the device works out for one request, from the focus or from the turn itself. */
 export const attachmentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('quote'), quote: quoteSchema }),
+  z.object({ kind: z.literal('dates'), facts: dateFactsSchema }),
 ]);
 export type Attachment = z.infer<typeof attachmentSchema>;
 
 export function featureNeededBy(attachment: Attachment | null): PremiumFeature | null {
-  return attachment?.kind === 'quote' ? 'libraryAsk' : null;
+  switch (attachment?.kind) {
+    case 'quote':
+      return 'libraryAsk';
+    case 'dates':
+      return attachment.facts.outcome === 'searched' && isLongRange(attachment.facts)
+        ? 'longDateRange'
+        : null;
+    default:
+      return null;
+  }
 }

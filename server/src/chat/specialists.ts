@@ -1,10 +1,13 @@
 import type { ChatRequest } from '@astrology/contract/chat';
 import type { Reply, ReplyDetails } from '@astrology/contract/reply';
+import { wordDates } from '@astrology/guide/dates';
 
 /** The reply of the feature that an attachment comes from. Null leaves the question to the general writer. */
 export function specialistReply(question: ChatRequest & { history: ReplyDetails[] }): Reply | null {
   const { attachment } = question;
   switch (attachment?.kind) {
+    case 'dates':
+      return wordDates(attachment.facts, question);
     default:
       return null;
   }

@@ -1,7 +1,21 @@
 import type { Attachment } from '@astrology/contract/attachment';
 import type { ChatRequest } from '@astrology/contract/chat';
+import { dateFactsFor } from '@astrology/guide/dates';
+import type { Account } from '../account';
+import { currentPlaceOf } from '../CurrentPlaceStore';
 
 /** The facts that another feature adds to a question. They are worked out afresh for each send and retry. */
-export function attachmentFor({ focus }: Omit<ChatRequest, 'attachment'>): Promise<Attachment | null> {
-  return Promise.resolve(focus);
+export async function attachmentFor(
+  { focus, turn, people, today }: Omit<ChatRequest, 'attachment'>,
+  account: Account,
+): Promise<Attachment | null> {
+  if (focus?.kind === 'quote') return focus;
+  if (turn.topic !== 'dates' || !turn.dates) return null;
+  const asker = {
+    people: people.filter(({ id }) => turn.subjects.includes(id)),
+    today,
+    plan: account.plan.plan,
+    place: currentPlaceOf(account).place,
+  };
+  return { kind: 'dates', facts: dateFactsFor(turn.dates, asker) };
 }
