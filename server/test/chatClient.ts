@@ -1,15 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { personFactsSchema } from '@astrology/contract/bazi';
-import { chatEventSchema } from '@astrology/contract/chat';
-import { castBazi } from '@astrology/engine/bazi';
+import type { Session } from '@astrology/contract/account';
+import { chatEventSchema, factsOf, type ChatEvent, type ChatRequest } from '@astrology/contract/chat';
+import type { Turn } from '@astrology/contract/turn';
 import { understandTurn } from '@astrology/guide/understanding';
 import { EventSourceParserStream } from 'eventsource-parser/stream';
+import type { FastifyInstance } from 'fastify';
 import { MOTHER, SELF } from '../../packages/contract/test/family';
+import { sampleRecord } from '../../packages/contract/test/sampleRecords';
+import { readUser } from '../src/account/users';
+import type { ServerContext } from '../src/context';
 import { RecordRepository } from '../src/records/RecordRepository';
 
 export const TODAY = '2027-01-06';
 
-export async function* eventsOf(response) {
+export async function* eventsOf(response: Response) {
+  if (!response.ok || !response.body) throw new Error(await response.text());
   const events = response.body
     .pipeThrough(new TextDecoderStream())
     .pipeThrough(new EventSourceParserStream());
@@ -17,50 +22,57 @@ export async function* eventsOf(response) {
 }
 
 /** Reads a stream to its end: the last event, with the text of the chunks before it. */
-export async function outcomeOf(events) {
+export async function outcomeOf(events: AsyncIterable<ChatEvent>) {
   const all = [];
   for await (const event of events) all.push(event);
-  const chunks = all.filter(({ type }) => type === 'chunk').map(({ text }) => text);
+  const chunks = all.flatMap((event) => (event.type === 'chunk' ? event.text : []));
   return { ...all.at(-1), chunks, streamed: chunks.join('') };
 }
 
 /** Begins a conversation and talks in it over HTTP, the way the app does. */
-export async function openChat(server, user, people = [SELF, MOTHER]) {
-  const origin = server.app.server.listening ? server.app.listeningOrigin : await server.listen();
-  const records = new RecordRepository(server.db).of(user.id);
-  const [id, at] = [randomUUID(), new Date().toISOString()];
+export async function openChat(
+  { app, context }: { app: FastifyInstance; context: ServerContext },
+  { session }: { session: Session },
+  people = [SELF, MOTHER],
+) {
+  if (!app.server.listening) await app.listen({ port: 0, host: '127.0.0.1' });
+  const headers = { authorization: `Bearer ${session.accessToken}`, 'content-type': 'application/json' };
+  const records = new RecordRepository(context.db).of(session.user.id);
+  const id = randomUUID();
   for (const person of people) await records.put('people', person);
-  await records.put('conversations', {
-    id,
-    title: 'New',
-    hasWorkingTitle: true,
-    mode: 'normal',
-    createdAt: at,
-    updatedAt: at,
-  });
+  await records.put(
+    'conversations',
+    sampleRecord('conversations', { id, title: 'New', hasWorkingTitle: true, personIds: [] }),
+  );
 
-  let previous = null;
-  const chat = {
+  let previous: Turn | null = null;
+  function request(text: string, changes = {}): ChatRequest {
+    const turn = (previous = understandTurn({ text, today: TODAY, people, previous }));
+    const facts = people.filter((person) => person.isSelf || turn.subjects.includes(person.id)).map(factsOf);
+    return {
+      id: randomUUID(),
+      conversationId: id,
+      text,
+      turn,
+      today: TODAY,
+      people: facts,
+      focus: null,
+      attachment: null,
+      ...changes,
+    };
+  }
+  const post = (body: object, path = '/chat') =>
+    fetch(app.listeningOrigin + path, { method: 'POST', headers, body: JSON.stringify(body) });
+  const send = async (body: object, path = '/chat') => outcomeOf(eventsOf(await post(body, path)));
+
+  return {
     id,
     records,
-    request(text, changes = {}) {
-      const turn = understandTurn({ text, today: TODAY, people, previous });
-      const facts = people
-        .filter((person) => person.isSelf || turn.subjects.includes(person.id))
-        .map((person) => personFactsSchema.parse({ ...person, chart: castBazi(person) }));
-      previous = turn;
-      return { id: randomUUID(), conversationId: id, text, turn, today: TODAY, people: facts, ...changes };
-    },
-    post: (body, path = '/chat') =>
-      fetch(origin + path, {
-        method: 'POST',
-        headers: { ...user.headers, 'content-type': 'application/json' },
-        body: JSON.stringify(body),
-      }),
-    send: async (body, path = '/chat') => outcomeOf(eventsOf(await chat.post(body, path))),
-    ask: (text, changes = {}) => chat.send(chat.request(text, changes)),
+    request,
+    post,
+    send,
+    ask: (text: string, changes = {}) => send(request(text, changes)),
     messages: () => records.list('messages', { within: id }),
-    used: async () => (await user.get('/account')).json().chatUsedToday,
+    used: async () => (await readUser(context, { id: session.user.id, timeZone: 'Etc/UTC' })).chatUsedToday,
   };
-  return chat;
 }

@@ -1,8 +1,10 @@
+import { castBazi } from '@astrology/engine/bazi';
 import { z } from 'zod';
 import { quotaSchema } from './account';
 import { attachmentSchema, focusSchema } from './attachment';
-import { personFactsSchema } from './bazi';
+import { personFactsSchema, type PersonFacts } from './bazi';
 import { answerMessageSchema, questionMessageSchema } from './conversation';
+import type { Person } from './person';
 import { civilDateSchema, idSchema } from './primitives';
 import { TURN_LIMITS, turnSchema } from './turn';
 
@@ -44,3 +46,7 @@ export const chatEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('failed'), quota: quotaSchema.optional() }),
 ]);
 export type ChatEvent = z.infer<typeof chatEventSchema>;
+
+/** A person as the guide is told of them. The schema strips the place, the zone and the clock time. */
+export const factsOf = (person: Person): PersonFacts =>
+  personFactsSchema.parse({ ...person, chart: castBazi(person) });

@@ -32,6 +32,7 @@ export class Attempt {
         onText: action((text) => void (this.text = text)),
       });
       if (last.quota) plan.noteQuota(last.quota);
+      else void plan.refresh();
       if (last.type === 'failed') return 'brokeOff';
       const messages = records.messagesOf(request.conversationId);
       runInAction(() => [last.question, last.answer].forEach((message) => messages.accept(message)));

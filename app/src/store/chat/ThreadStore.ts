@@ -1,4 +1,5 @@
 import { featureNeededBy } from '@astrology/contract/attachment';
+import type { ChatRequest } from '@astrology/contract/chat';
 import {
   exchangesIn,
   type AnswerMessage,
@@ -7,7 +8,7 @@ import {
   type Receipt,
 } from '@astrology/contract/conversation';
 import type { PremiumFeature } from '@astrology/contract/plans';
-import { titleInOwnWords } from '@astrology/guide/titles';
+import { titleFor, titleInOwnWords } from '@astrology/guide/titles';
 import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import { newId } from '../../helpers/newId';
 import type { Account } from '../account';
@@ -72,16 +73,10 @@ export class ThreadStore {
 
   /** Sends a new question, or an unanswered one again. It is kept on the device until it has its answer. */
   async ask(question: UnsentQuestion): Promise<Setback | null> {
-    if (this.attempt) {
-      await this.keep(question);
-      return null;
-    }
+    if (this.attempt) return null;
     const attempt = new Attempt(question.id, this.account);
     runInAction(() => (this.attempt = attempt));
-    const setback = await attempt.run(async () => {
-      await Promise.all([this.keep(question), this.account.records.messagesOf(this.id).load()]);
-      return requestFor(question, this.exchanges.at(-1), this.account);
-    });
+    const setback = await attempt.run(() => this.prepare(question));
     runInAction(() => {
       this.attempt = null;
       this.setbacks.set(question.id, setback);
@@ -94,20 +89,19 @@ export class ThreadStore {
     return exchangesIn(this.account.records.messagesOf(this.id).list);
   }
 
-  private async keep(question: UnsentQuestion): Promise<void> {
-    const { id, text, createdAt } = question;
-    const isKept = this.unsent.questions.some((other) => other.id === id);
-    await Promise.all([
-      isKept ? undefined : this.unsent.add(question),
-      this.conversation ? undefined : this.begin(text, createdAt),
-    ]);
+  private async prepare(question: UnsentQuestion): Promise<ChatRequest> {
+    await Promise.all([this.unsent.add(question), this.account.records.messagesOf(this.id).load()]);
+    const request = await requestFor(question, this.exchanges.at(-1), this.account);
+    if (!this.conversation) await this.begin(request, question.createdAt);
+    return request;
   }
 
-  private begin(firstWords: string, createdAt: string): Promise<void> {
+  private begin(request: ChatRequest, createdAt: string): Promise<void> {
+    const title = titleFor(request);
     return this.account.records.conversations.save({
       id: this.id,
-      title: titleInOwnWords(firstWords),
-      hasWorkingTitle: true,
+      title: title ?? titleInOwnWords(request.text),
+      hasWorkingTitle: title === null,
       mode: 'normal',
       createdAt,
       updatedAt: createdAt,

@@ -45,7 +45,7 @@ export class UnsentStore {
   }
 
   add(question: UnsentQuestion): Promise<void> {
-    return this.keep([...this.questions, question]);
+    return this.keep([...this.questions.filter(({ id }) => id !== question.id), question]);
   }
 
   remove(id: string): Promise<void> {

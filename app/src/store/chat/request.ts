@@ -1,11 +1,10 @@
 import type { Focus } from '@astrology/contract/attachment';
-import type { ChatRequest } from '@astrology/contract/chat';
+import { factsOf, type ChatRequest } from '@astrology/contract/chat';
 import type { Exchange } from '@astrology/contract/conversation';
 import type { Turn } from '@astrology/contract/turn';
 import { understandTurn } from '@astrology/guide/understanding';
 import { localToday } from '../../helpers/dates';
 import { i18n } from '../../helpers/i18n';
-import { factsOf } from '../../helpers/personFacts';
 import type { Account } from '../account';
 import { archiveOf } from '../ArchiveStore';
 import { attachmentFor } from './attachments';
@@ -44,5 +43,5 @@ export async function requestFor(
   const people = archive.people.filter((person) => sent.has(person.id)).map(factsOf);
   const focus = question.focus ?? carriedFocus(text, turn, last);
   const request = { id, conversationId, text, today, turn, people, focus };
-  return { ...request, attachment: turn.referral ? null : await attachmentFor(request) };
+  return { ...request, attachment: turn.referral ? null : await attachmentFor(request, account) };
 }
