@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { chartAttachmentSchema, chartFocusSchema } from './chart';
 import { dateFactsSchema, isLongRange } from './dates';
 import { quoteSchema } from './library';
 import type { PremiumFeature } from './plans';
@@ -6,6 +7,7 @@ import type { PremiumFeature } from './plans';
 /** What a question points at besides people. It is small, and stays with the question for its follow-ups. */
 export const focusSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('quote'), quote: quoteSchema }),
+  chartFocusSchema,
 ]);
 export type Focus = z.infer<typeof focusSchema>;
 
@@ -15,6 +17,7 @@ export const ATTACHMENT_KINDS = ['quote', 'dates', 'chart', 'reading'] as const;
 export const attachmentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('quote'), quote: quoteSchema }),
   z.object({ kind: z.literal('dates'), facts: dateFactsSchema }),
+  chartAttachmentSchema,
 ]);
 export type Attachment = z.infer<typeof attachmentSchema>;
 

@@ -31,7 +31,7 @@ export function exchangeOf(request: ChatRequest, written: WrittenAnswer, created
   const shared = {
     conversationId,
     personIds: people.filter(({ relationship }) => relationship !== 'self').map((person) => person.id),
-    chartIds: [...new Set(written.details?.evidence?.flatMap(({ chartId }) => chartId ?? []))],
+    chartIds: focus?.kind === 'chart' && focus.chartId ? [focus.chartId] : [],
     quote: focus?.kind === 'quote' ? focus.quote : null,
     status: 'done' as const,
     createdAt,

@@ -1,6 +1,7 @@
 import type { ChatRequest } from '@astrology/contract/chat';
 import type { Reply, ReplyDetails } from '@astrology/contract/reply';
 import { wordDates } from '@astrology/guide/dates';
+import { wordChart } from '@astrology/guide/systems/reply';
 
 /** The reply of the feature that an attachment comes from. Null leaves the question to the general writer. */
 export function specialistReply(question: ChatRequest & { history: ReplyDetails[] }): Reply | null {
@@ -8,6 +9,8 @@ export function specialistReply(question: ChatRequest & { history: ReplyDetails[
   switch (attachment?.kind) {
     case 'dates':
       return wordDates(attachment.facts, question);
+    case 'chart':
+      return wordChart(attachment, question);
     default:
       return null;
   }

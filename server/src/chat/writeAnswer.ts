@@ -1,9 +1,9 @@
 import type { ChatRequest } from '@astrology/contract/chat';
-import { claimChecker } from '@astrology/guide/claims';
 import { CRISIS_HELP, REFERRAL_LINES } from '@astrology/guide/safety';
 import type { FastifyBaseLogger } from 'fastify';
 import type { LanguageModel } from '../model/languageModel';
-import { draftReply, type Draft } from './draft';
+import { checked } from './claimCheck';
+import { draftReply } from './draft';
 import type { Past, WrittenAnswer } from './exchange';
 import { promptFor } from './prompt';
 import { sentencesOf } from './sentences';
@@ -13,31 +13,6 @@ interface Writing {
   log: FastifyBaseLogger;
   signal: AbortSignal;
   onText: (text: string) => void;
-}
-
-async function* checked(
-  sentences: AsyncIterable<string>,
-  { people, today, text, attachment }: ChatRequest,
-  draft: Draft,
-  log: FastifyBaseLogger,
-): AsyncIterable<string> {
-  const faultIn = claimChecker({
-    today,
-    people: people.map(({ name, relationship, chart: { gender, pillars } }) => ({
-      name,
-      relationship,
-      gender,
-      pillars,
-      isSelf: relationship === 'self',
-    })),
-    quotations: [text, draft.text, ...(attachment?.kind === 'quote' ? [attachment.quote.passage] : [])],
-  });
-  for await (const sentence of sentences) {
-    const fault = faultIn(sentence);
-    if (fault) log.warn({ fault }, 'A sentence was withheld');
-    // A withheld sentence leaves its line breaks, or two paragraphs would run together.
-    yield fault ? (/\n+$/.exec(sentence)?.[0] ?? '') : sentence;
-  }
 }
 
 /** Plans, words and checks the answer, and hands on each sentence as it passes. Throws if it breaks midway. */

@@ -1,7 +1,7 @@
 import type { Focus } from '@astrology/contract/attachment';
 import { factsOf, type ChatRequest } from '@astrology/contract/chat';
 import type { Exchange } from '@astrology/contract/conversation';
-import type { Turn } from '@astrology/contract/turn';
+import type { Topic, Turn } from '@astrology/contract/turn';
 import { understandTurn } from '@astrology/guide/understanding';
 import { localToday } from '../../helpers/dates';
 import { i18n } from '../../helpers/i18n';
@@ -10,14 +10,13 @@ import { archiveOf } from '../ArchiveStore';
 import { attachmentFor } from './attachments';
 import type { UnsentQuestion } from './UnsentStore';
 
+/** Topics that can be about anything, and so do not change the subject. */
+const OPEN_TOPICS: readonly Topic[] = ['explain', 'decision', 'smalltalk', 'unclear'];
+
 /** A chart, passage or reading stays in view until the user turns to a new subject. */
 function carriedFocus(text: string, turn: Turn, last: Exchange | undefined): Focus | null {
   const continues =
-    turn.followsUp ||
-    turn.move ||
-    turn.topic === 'unclear' ||
-    turn.facet === 'define' ||
-    last?.answer.details?.followUps.includes(text);
+    turn.followsUp || OPEN_TOPICS.includes(turn.topic) || last?.answer.details?.followUps.includes(text);
   return (continues && last?.question.focus) || null;
 }
 

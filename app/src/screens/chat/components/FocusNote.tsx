@@ -1,11 +1,19 @@
 import type { Focus } from '@astrology/contract/attachment';
+import { focusName } from '@astrology/guide/systems';
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { SPACE, themedStyles } from '../../../constants/theme';
+import { useLanguage } from '../../../helpers/i18n';
 
 function useFocusLabel(focus: Focus): string {
-  return focus.quote.passage;
+  const language = useLanguage();
+  switch (focus.kind) {
+    case 'quote':
+      return focus.quote.passage;
+    case 'chart':
+      return focusName(focus)[language];
+  }
 }
 
 /** Names the passage, chart or reading that a question is about. */
