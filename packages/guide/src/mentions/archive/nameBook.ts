@@ -14,7 +14,7 @@ const PRECEDENCE: Bearers['form'][] = ['guess', 'part', 'saved'];
 function chineseForms(name: string, isFamily: boolean): NameForm[] {
   if (name.length < 2 || name.length > 4) return [];
   const surname = DOUBLE_SURNAMES.exec(name)?.[0] ?? name.charAt(0);
-  const given = name.slice(surname.length);
+  const given = name.slice(surname.length).slice(-2);
   const last = name.slice(-1);
   const petNames = [`小${last}`, `阿${last}`, last + last];
   const byTitle = isFamily

@@ -62,7 +62,7 @@ export const CHINESE_KIN: Listing[] = [
     owned: '先生,男人,老头子,死鬼,lg,队友,官人',
   }),
   kin('wife', {
-    free: '妻子,老婆,老婆大人,媳妇,媳妇儿,太太,内人,内子,贱内,拙荆,爱妻,婆娘,婆姨,堂客,老破,laopo,lao po,xifu',
+    free: '妻子,老婆,老婆大人,媳妇,媳妇儿,太太,内人,内子,贱内,拙荆,爱妻,婆娘,婆姨,堂客,黄脸婆,牵手的,贤内助,老破,laopo,lao po,xifu',
     owned: '夫人,女人,妻,娘子,老婆子,lp',
   }),
   kin('child.father', { free: viaChild('爸,爸爸,爹') }),
@@ -99,7 +99,7 @@ export const CHINESE_KIN: Listing[] = [
   kin('child', { free: '老四' }, { rank: 4 }),
   kin('child', { free: '老幺,老么,幺儿', owned: '老小' }, { rank: 'last' }),
   kin('son', {
-    free: '儿子,犬子,阿仔,仔仔,囝囝,儿砸,臭小子,erzi',
+    free: '儿子,犬子,小犬,阿仔,仔仔,囝囝,儿砸,臭小子,erzi',
     owned: '仔,儿,小子,男孩,男娃,男宝,公子,小儿',
   }),
   kin('daughter', {
@@ -114,9 +114,9 @@ export const CHINESE_KIN: Listing[] = [
   kin('daughter', { noun: '次女,二女' }, { rank: 2 }),
   kin('daughter', { free: '细女,幺女' }, { rank: 'last' }),
 
-  kin('older-brother', { free: '哥哥,阿哥,兄长,家兄,胞兄,亲哥,gege', noun: '哥', owned: '老哥,大佬' }),
+  kin('older-brother', { free: '哥哥,阿哥,兄长,家兄,胞兄,亲哥,gege', noun: '哥,老哥', owned: '大佬' }),
   kin('older-sister', { free: '姐姐,姊姊,家姐,阿姐,老姐,胞姐,亲姐,jiejie', noun: '姐', owned: '姊' }),
-  kin('younger-brother', { free: '弟弟,细佬,舍弟,胞弟,阿弟,亲弟,didi', noun: '弟', owned: '老弟' }),
+  kin('younger-brother', { free: '弟弟,细佬,舍弟,胞弟,阿弟,亲弟,didi', noun: '弟,老弟' }),
   kin('younger-sister', {
     free: '妹妹,细妹,舍妹,胞妹,阿妹,老妹,老妹儿,亲妹,meimei',
     noun: '妹',
@@ -124,7 +124,7 @@ export const CHINESE_KIN: Listing[] = [
   }),
   kin('brother', { owned: '兄弟' }),
   kin('sister', { owned: '姐妹,姊妹' }),
-  kin('sibling', { noun: '兄弟姐妹,兄弟姊妹', owned: '手足' }, PLURAL),
+  kin('sibling', { free: joined('我们,咱们', '兄妹,姐弟,兄弟姐妹'), noun: '兄弟姐妹,兄弟姊妹', owned: '手足' }, PLURAL),
 
   kin('father.mother', { free: '奶奶,祖母,嫲嫲,阿嫲,阿奶,nainai,nai nai', owned: '奶' }),
   kin('father.father', { free: '爷爷,祖父,阿爷,yeye,ye ye', owned: '爷' }),

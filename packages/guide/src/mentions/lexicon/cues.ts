@@ -11,7 +11,7 @@ const anyOf = (lines: string): string =>
     .split(/\s*\n\s*/)
     .join('|')})`;
 const either = (english: string, chinese: string): string =>
-  `(?:${[english && `\\b${anyOf(english)}(?![a-z])`, chinese && anyOf(chinese)].filter(Boolean).join('|')})`;
+  `(?:${[english && `(?<![a-z0-9])${anyOf(english)}(?![a-z])`, chinese && anyOf(chinese)].filter(Boolean).join('|')})`;
 
 export const ending = (english: string, chinese = ''): RegExp => new RegExp(`${either(english, chinese)}$`);
 export const opening = (english: string, chinese = ''): RegExp => new RegExp(`^${either(english, chinese)}`);
@@ -28,7 +28,7 @@ export const COMPOUND_AFTER = opening(
 /** A kind of person rather than someone: "as a mother", 当妈. */
 export const GENERIC_BEFORE = ending(
   `(?:an?|any|every|no|some|another|many|most|such|your|whose|other)(?: (?:good|bad|better|great|terrible|single|new|working|only|young|strict|supportive|loyal|real|true|stay at home|first time|perfect|rich))*
-   as|being|become|becoming|make|making|made|(?:represents?|stands? for|symboli[sz]es?|signif(?:y|ies)|governs?|rules?|word for|called)(?: the)?`,
+   as|being|become|becoming|make|making|made|(?:represents?|stands? for|symboli[sz]es?|signif(?:y|ies)|governs?|rules?|word for|called|(?:trigram|hexagram|star|element|god|pillar|line|palace|officer|wealth|resource) (?:is|means|for|as))(?: the)?`,
   `(?:当|做|作为|身为|成为|为人|当上|当了|做了|当好|做好|变成)(?:一?[个名位])?(?:好|合格的|称职的|新手)?
    (?:是|算|像)一?[个名位](?:好|坏|合格的|称职的)?|单亲|单身|全职|新手|职场|[你您]们?的?|很多|许多|有些|有的|别的|其他|一般|天下|现在的
    (?:电视剧?|小说|电影|剧|书|新闻|故事|视频|节目|综艺|段子)[里中上]面?的?|(?<![我有])(?:[男女][人生命]|的人)的?
@@ -40,7 +40,7 @@ export const GENERIC_BEFORE = ending(
 export const WISHED_BEFORE = {
   mate: ending(
     'find|finding|get|want',
-    '(?:找|找到|找不到|揾|揾到|搵|搵到|交|交到|谈|处|娶|娶到|讨|有|没|冇|遇到|遇见|换|克|旺|介绍)(?:一?个)?[好新]?',
+    '(?:找|找到|嫁|嫁到|找不到|揾|揾到|搵|搵到|交|交到|谈|处|娶|娶到|讨|有|没|冇|遇到|遇见|换|克|旺|介绍)(?:一?个)?[好新]?',
   ),
   child: ending(
     'have|having|want|wanting|without|raising|teaching|teach|work with|good with|like|love',
@@ -65,7 +65,7 @@ export const CLIPPED_BEFORE = new RegExp(
   }`,
 );
 
-export const ONE_OF_BEFORE = ending('(?<!each |every |which )one of');
+export const ONE_OF_BEFORE = ending('(?<!each |every |which )one of(?: the)?');
 export const ELDER_OF_BEFORE = ending('(?:older|elder|oldest|eldest|first) of(?: the)?');
 export const YOUNGER_OF_BEFORE = ending('(?:younger|youngest|baby|last) of(?: the)?');
 export const PLURAL_AFTER = opening('', '们|哋|俩');
@@ -74,7 +74,7 @@ export const SIDE_AFTER =
 
 /** After "my sons", these show that an apostrophe was left out. */
 export const POSSESSION_AFTER = opening(
-  'chart|luck|day master|element|career|year|personality|temperament|birthday|birth|bazi|zodiac|sign|future|health|wedding|marriage|job|life|mood|temper|useful|strongest|weakest|lucky|teacher|school',
+  'chart|luck|day master|element|career|year|personality|temperament|birthday|birth|bazi|zodiac|sign|future|health|wedding|marriage|job|life|mood|temper|useful|strongest|weakest|lucky (?:colou?r|element|number)|teacher|school',
 );
 
 /** What stands before 的 describes the relative (上初中的儿子) instead of owning them. */
@@ -94,13 +94,13 @@ export const NEGATION_BEFORE = ending(
    (?:dont|didnt|do not|did not|never) (?:meant?|say|said|asked about|mentioned|ask about|ask for|include|read|look at|use|bring up|mention|attach|care about)
    (?:(?:dont|do not) (?:want|need) to|dont wanna|no need to|lets not|let 's not|rather not) (?:talk about|discuss|hear about|ask about|look at|read|include|know about|bring up)
    (?:^|just |please |ok |and |so |lets |now )(?:forget|ignore|disregard|omit|scrap|park|skip|drop|exclude|remove)(?: about)?|never ?mind|enough (?:about|of)|leav(?:e|ing) (?:out|aside)|(?:set|setting|putting) aside
-   instead of|rather than|except(?: for)?|excluding|(?:apart|aside) from|other than|nothing to do with|(?:everyone|everybody|all) but`,
-  `(?<!是)不是(?:说|问|在说|在问|指|看|讲|关于)?|(?<!系)唔系(?:讲|问|话)?|并非
+   without (?:bringing|mentioning|involving|including|looking at)|regardless of|unrelated to|no more about|instead of|rather than|except(?: for)?|excluding|(?:apart|aside) from|other than|nothing to do with|(?:everyone|everybody|all) but`,
+  `(?<!是)不是[在要想]?(?:说|问|指|看|讲|聊|算|关于|给|帮)?|(?<!系)唔系(?:讲|问|话)?|并非
    (?:不|别|不要|不用|不想|不必|甭|唔好|唔使|唔|咪|没|没有|没在)再?(?:说|提|聊|谈|讲|扯|问|看|睇|算|考虑|分析|包括|讨论)|(?:别|不用|先不|不要|甭|唔好|唔使)[管理]
    除了|除开|除咗|抛开|撇开|排除|跳过|忽略`,
 );
 export const NEGATION_AFTER = opening(
-  'aside|(?:isnt|is not|arent) (?:the (?:issue|point|problem|question|topic)|who i)|(?:has|have) nothing to do|can wait',
+  'aside|(?:isnt|is not|arent) (?:the (?:issue|point|problem|question|topic|one i)|who i)|(?:has|have) nothing to do|can wait',
   `(?:的事|那边|的)?(?:就|先|暂时|暂且|就先)+(?:不说|不提|不看|不管|不聊|不谈|不用看?|别看|别管|算了|放一边|放一放|放放)(?:了|吧|啦)?$
    (?:的事|的)?(?:不用看了|不看了|不说了|以后再说|下次再说|改天再说|除外)|(?:无关|没关系|没有关系|冇关系?)(?:了|啊|的)?$`,
 );
@@ -133,7 +133,7 @@ export const SAME_PERSON_BETWEEN =
   /^(?:,|is|'s|, (?:who|that|she|he) (?:is|'s)|,? ?(?:called|named)|是|就是|系|叫|名叫)?$/;
 /** "She thinks she's my mother" likens someone to a relative. */
 export const LIKENESS_BEFORE = ending(
-  `(?:thinks?|like|as if|though) (?:s?he (?:'s|is|was|were)|s?hes|youre|im)|(?:im|i am|i was|am i|youre|you are)(?: not| always| just)?(?: the)?|(?:as|being) the|(?:treats? me|treating me) (?:like|as)`,
+  `(?:thinks?|like|as if|though) (?:s?he (?:'s|is|was|were)|s?hes|youre|im)|(?:im|i am|i was|am i|youre|you are)(?: not| always| just)?(?: the)?|(?:as|being) the|(?:project|job|work|business|company|book|car|cat|dog|garden|phone|music|coffee|anxiety|time|it) (?:is|was|has become)(?<!it is|it was)(?: like)?|(?:treats? me|treating me) (?:like|as)`,
   '(?:把|当)我(?:当成?|是|系)|我(?:又不|不)是',
 );
 
@@ -164,3 +164,6 @@ export const ELDER_AND_YOUNGER = /大的.{1,8}小的/;
 export const GENERAL_PLURAL_AFTER = opening(
   'at|in|of|on|who|are|were|have|do|dont|can|and|with|like|these|everywhere|always|never|tend',
 );
+export const ADDRESSING_THE_GUIDE = opening('', '(?:[大老]?[哥姐弟妹]|朋友|老板|宝宝|阿姨)们?[啊呀]?,?(?:[你您请]|麻烦|帮我[看算]|在吗)');
+/** A clause about people in general. */
+export const GENERALISING = holding('', '什么样的|哪种|哪类|哪些人|[男女]命|一般|通常|是不是都|古人|古代|俗话|老话|所谓');

@@ -17,7 +17,7 @@ export const ENGLISH_KIN: Listing[] = [
   }),
   kin('father', {
     free: 'dad, daddy, papa, poppa, dada, appa',
-    noun: 'father, pops',
+    noun: 'father, pops, me da',
     household: 'old man',
     owned: 'pa, pop, da, pater, papi, old fella',
   }),
@@ -28,7 +28,7 @@ export const ENGLISH_KIN: Listing[] = [
     noun: 'husband',
   }),
   kin('wife', {
-    household: 'wifey, wifie, missus, missis, wife, woman i married, her indoors',
+    household: 'wifey, wifie, missus, missis, the mrs, wife, woman i married, her indoors',
     owned: 'mrs, dw, good lady',
   }),
   kin('spouse', { noun: 'spouse' }),
@@ -60,9 +60,12 @@ export const ENGLISH_KIN: Listing[] = [
     { household: 'baby, baby of the family, newborn, little one, bub, wee one' },
     { rank: 'last' },
   ),
+  ...['one, 1', 'two, 2', 'three, 3'].flatMap((numbers, at) =>
+    Object.entries({ child: 'child, kid', son: 'son', daughter: 'daughter' }).map(([step, words]) =>
+      kin(step, { noun: joined(joined(words, 'number, no', ' '), numbers, ' ') }, { rank: at + 1 }))),
   kin('son', { noun: 'son', owned: 'boy, lad, little man, little guy, ds' }),
   kin('daughter', { noun: 'daughter', owned: 'girl, lass, princess, dd, dotter' }),
-  kin('son', { household: 'boys' }, PLURAL),
+  kin('son', { household: 'boys, lads' }, PLURAL),
   kin('daughter', { household: 'girls' }, PLURAL),
 
   kin('sibling', { noun: 'sibling', owned: 'sib' }),

@@ -13,10 +13,10 @@ export const ABOUT_THE_USER = holding(
 );
 
 export const GENERAL_QUESTION = holding(
-  `^(?:(?:so|and|ok|btw) (?:, )?)?(?:what (?:is|are|'s)|whats) (?:an? (?!good|better)|(?!the|that|this|it|an? |going|ahead|next|in |coming|behind|best|wrong)[a-z]+(?: [a-z]+){0,2}(?= ?\\.|$))
+  `^(?:(?:so|and|ok|btw) (?:, )?)?(?:what (?:is|are|'s)|whats) (?:an?(?! good| better)|(?!the|that|this|it|an? |going|ahead|next|in |coming|behind|best|wrong)[a-z]+(?: [a-z]+){0,2}(?= ?\\.|$))
    difference between|who (?:is|was|wrote|invented) (?!more|the (?:more|most)|right|better)[a-z]+|define|how does (?!that|this|it)[a-z ]+ work|what does (?!that|this|it)[a-z ]+ mean(?! for)
    solar terms?|lunar (?:date|calendar|new year)|leap month|almanac|feng shui|i ching|weather|the (?:five elements|ten gods)|(?:today|tomorrow) an? [a-z]+ day|cast a|zi ?wei dou shu (?:is|and|or)|(?:western|chinese) (?:astrology|zodiac)|this app|are you|do you (?:store|believe|know|remember)`,
-  '什么是|啥是|什么叫|啥叫|咩叫|咩系|(?<!^这|^那|这话)是(?:什么|啥)意思|有(?:什么|啥)区别|是谁|节气|黄历|农历几|闰月|风水|天气|易经|滴天髓|起一?个?卦|[今明]天(?:是|适合|宜)|怎么来的|哪个更?准|是几号|几点|立春|冬至|你是|科学|迷信|怎么[排学]|入门|原理',
+  '什么是|啥是|什么叫|啥叫|咩叫|咩系|(?<!^这|^那|这话)是(?:什么|啥)意思|有(?:什么|啥)区别|是谁|节气|黄历|农历几|闰月|风水|天气|易经|滴天髓|起一?个?卦|[今明]天(?:是|适合|宜)|怎么来的|(?:十神|神煞|天干|地支|八卦|主星|纳音|宫位|六亲|空亡|真太阳时)(?:都|一共)?(?:有哪些|有几|是什么|是啥|指|怎么)|哪个更?准|是几号|几点|立春|冬至|你是|科学|迷信|怎么[排学]|入门|原理',
 );
 
 export const SMALL_TALK = opening(
@@ -26,8 +26,8 @@ export const SMALL_TALK = opening(
 
 export const CARRIES_ON = holding(
   `(?:^|[,.] )(?:and|but|so|then|also|why|how come|what if|what about|how about|anything|which|who)|that|those|it|more|else|example|instead|again|elaborate|explain|plain english|simpler|go on|each other|both|together|our
-   (?:should|can|could|do) i (?:do|say|help|handle|respond|approach|start|word|phrase|put|bring|raise|explain|reply|react|apologi[sz]e|support|encourage|cope|fix)|advice|tips?`,
-  '^(?:那|咁|还有|然后|所以|可是|但是|为什么|为啥|点解|再|如果|要是)|呢\\.?$|具体|详细|细说|细讲|展开|继续|接着|例子|举个?例|怎么办|咋办|点算|怎么做|怎么[帮说劝]|建议|化解|这样|这种|这点|这个|这几|谁更|相处|白话|简单点|没听?懂',
+   (?:should|can|could|do) i (?:do|say|help|handle|respond|approach|start|word|phrase|put|bring|raise|explain|reply|react|apologi[sz]e|support|encourage|cope|fix)|advice|tips?|gifts?|presents?`,
+  '^(?:那|咁|还有|然后|所以|可是|但是|为什么|为啥|点解|再|如果|要是)|呢\\.?$|具体|详细|细说|细讲|展开|继续|接着|例子|举个?例|怎么办|咋办|点算|怎么做|怎么[帮说劝]|建议|礼物|化解|这样|这种|这点|这个|这几|谁更|相处|白话|简单点|没听?懂',
 );
 
 /** A pronoun that belongs to a set phrase: "can we talk about work", 我们聊聊. */
@@ -52,4 +52,21 @@ export const ASKS_MORE = holding(
 export const SELF_CONTAINED = holding(
   'i|im|my|(?:good|best|lucky|auspicious) (?:day|date)s?',
   '我|哪天|吉日|日子',
+);
+
+export const TERM_OF_THE_ART = holding(
+  'hexagrams?|trigrams?|pillars?|stems?|branch(?:es)?|day masters?|ten gods?|elements|palaces?|bazi|zi ?wei|qi ?men|liu (?:yao|ren)|zodiac|calendar|yin|yang|na ?yin|solar time|officer|killings|eating god|peach blossom|tai sui|classics?|yarrow',
+  '大运|流年|八字|四柱|[年月日时]柱|日主|十神|天干|地支|五行|八卦|卦|爻|紫微|奇门|六壬|纳音|神煞|用神|格局|生肖|太岁|桃花|真太阳时|空亡|[正偏][财官印]|七杀|食神|伤官|比肩|劫财|身[强弱]|阴阳|农历',
+);
+/** With a term of the art, these ask for knowledge and not about anyone. */
+export const ASKS_TO_LEARN = holding(
+  'how many|how (?:is|are|do you|do i)|why (?:is|are) there|comes? from|origins?|history|invented|teach me|learn|in general|generally|called|meaning of|meant by|what(?: is|s| are| \'s) the(?! [a-z ]*(?:next|current|strongest|weakest))|what [a-z ]+ (?:is|are|means?)(?= [,.]|$)',
+  '怎么(?:算|排|看|来|分|定|起|理解|判断)|如何(?:算|排|看|理解|判断|计算)|有哪些|有几|多少[个种]|指的?是?什么|意思|含义|由来|起源|发明|一般|通常|解释一下|介绍|科普|到底是(?:什么|啥)',
+);
+
+/** What a fragment can ask about the same people: a time or a side of life. */
+export const TIME_OR_THEME = holding(
+  `\\d+|years?|months?|weeks?|decade|next|later|future|when|long|spring|summer|autumn|winter|january|february|march|april|may|june|july|august|september|october|november|december
+   career|work|job|money|wealth|love|marriage|relationships?|health|school|stud(?:y|ies)|luck|lucky|personality|temperament|strengths?|weakness(?:es)?|element|compatib[a-z]+|better|worse|change|help|sure|true`,
+  '[0-9]|年|月|岁|以后|将来|时候|多久|下一步|事业|工作|财|钱|感情|婚|姻缘|健康|身体|学|运|性格|脾气|方面|优点|缺|五行|合|改善|办法|注意|好转|真的|不对|不准|唔系',
 );

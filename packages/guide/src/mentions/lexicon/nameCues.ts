@@ -19,7 +19,7 @@ export const WORD_BEFORE = ending(
 );
 export const WORD_AFTER = opening(
   `i|you|we|it|they|he|she|there|this (?!year|month|week)[a-z]+|my|our|your|be|not`,
-  '不起来|起来|得|地|[的嘅](?:地方|时候|环境|生活|日子|人(?![品缘生际]))|[几百十0-9]+[里公]|一点|一些|下来|节|那天|当天|前后|天气|符|夜|无事|与否|健康|顺遂',
+  '不起来|起来|得|地|[的嘅](?:事(?!业)|[男女]|意思|含义|感觉|天气|气|风水|习俗|地方|时候|环境|生活|日子|人(?![品缘生际]))|[几百十0-9]+[里公]|一点|一些|下来|节|那天|当天|前后|天气|符|夜|无事|与否|健康|顺遂|就好|是福|最重要|之|了|出生|生的|是(?:什么|啥|哪)(?:节气|意思|天)|是几|接受|答应|同意|前往',
 );
 
 /** Only a person stands here. */
@@ -27,7 +27,7 @@ export const PERSON_BEFORE = ending(
   `(?:me|myself) and|(?:^|why |how |what |when |where |and |so |but )(?:does|did|is|was|has|will|would|can|could|should|doesnt|isnt|wont)
    (?:along|on|argue|argued|argument|fight|fought|row|talk|compatible|compatibility|clash|live|work|out|up|deal|friends|relationship|things|angry|upset|love|wrong) with
    (?:talk|talking|speak|spoke|say|said|apologi[sz]e|married|closer?|listen|through|back) to|ask|asked|tell|told|meant?|met|marry|dating|help|support|trust|miss|read|compare|call|called|text|texted
-   (?:me|worried|worry|asking|ask|talk) about|(?:reading|chart|gift|like|year|ahead|store|hold) for|look at`,
+   (?:me|worried|worry|asking|ask|talk) about|(?:reading|chart|gift|like|year|ahead|store|hold) for|look at|you do`,
   '[和跟与同给帮替]|见到|见了|遇到|碰到|问问?|看看|看下|看一下|说说|聊聊|约了?|告诉|关于|分析|睇下',
 );
 export const PERSON_AFTER = opening(
@@ -39,7 +39,7 @@ export const PERSON_AFTER = opening(
 /** "What about May?" can be a person or a month. */
 export const BARE_ASKING_BEFORE = ending(
   '^(?:and|(?:and |what |how )+about|no|not|just|now|only|sorry)',
-  '^(?:那|咁|是|不是)',
+  '^(?:那|咁|是|不是|最近|我们?家|为什么|为啥|我觉得|我担心)',
 );
 export const ANOTHER_BEFORE = ending(
   'another|different|saint|st|(?:guy|girl|man|woman|someone|dog|cat) (?:called|named)',
@@ -51,7 +51,7 @@ export const NOT_A_SURNAME = opening(
 );
 /** Terms of the art are written with capitals too. */
 export const NOT_A_NAME_ALONE = holding(
-  `(?:yin|yang|jia|yi|bing|ding|wu|ji|geng|xin|ren|gui) (?:wood|fire|earth|metal|water|yang)|qi men|zi wei|wei dou|mei hua|liu (?:ren|yao)|feng shui|tai sui|yi jing|^(?:an?|the)`,
+  `(?:yin|yang|jia|yi|bing|ding|wu|ji|geng|xin|ren|gui) (?:wood|fire|earth|metal|water|yang)|qi men|zi wei|wei dou|mei hua|liu (?:ren|yao)|feng shui|tai sui|yi jing|^(?:an?|the)(?= )`,
 );
 /** Where the subject of a clause can stand. */
 export const SUBJECT_BEFORE = new RegExp(

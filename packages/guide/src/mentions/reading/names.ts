@@ -43,7 +43,8 @@ function judgeChineseWord(before: string, after: string): Verdict {
   if (cue.WORD_BEFORE.test(before) && !cue.PERSON_BEFORE.test(before)) return 'word';
   if (cue.WORD_AFTER.test(after)) return 'word';
   if (cue.PERSON_AFTER.test(after) || cue.PERSON_BEFORE.test(before)) return 'person';
-  return after === '' && (before === '' || cue.BARE_ASKING_BEFORE.test(before)) ? 'doubtful' : 'word';
+  if (before !== '' && !cue.BARE_ASKING_BEFORE.test(before)) return 'word';
+  return after === '' ? 'doubtful' : 'person';
 }
 
 function judgeEverydayWord(passage: Passage, { from, to }: Stretch, word: string): Verdict {
@@ -70,7 +71,7 @@ function judgeEverydayWord(passage: Passage, { from, to }: Stretch, word: string
 
 /** "May and Grace": a name listed with another name is a name too. */
 function isListedWithName(passage: Passage, { from, to }: Stretch, names: NameBook): boolean {
-  const isAnd = (at: number): boolean => /^(?:and|or|和|跟|与)$/.test(passage.wordAt(at));
+  const isAnd = (at: number): boolean => /^(?:and|or|vs|versus|和|跟|与)$/.test(passage.wordAt(at));
   const partner = isAnd(to) ? to + 1 : isAnd(from - 1) ? from - 2 : -1;
   if (!names.tree.longestAt(passage.units, partner)) return false;
   const words = [from, partner].map((at) => passage.wordAt(at));

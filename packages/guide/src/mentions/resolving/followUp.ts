@@ -2,7 +2,8 @@ import * as cue from '../lexicon/followUpCues';
 import type { Passage } from '../reading/Passage';
 
 /** A message this short cannot stand without the last one. Two Chinese characters count as a word. */
-const FRAGMENT_WORDS = 7;
+const FRAGMENT_WORDS = 4;
+const SHORT_QUESTION_WORDS = 10;
 
 /** Whether a message that names nobody carries on about the last turn's people. */
 export function isFollowUp({ folded, units }: Passage): boolean {
@@ -10,6 +11,9 @@ export function isFollowUp({ folded, units }: Passage): boolean {
   if (words === 0) return false;
   if ([cue.NEW_SUBJECT, cue.ABOUT_THE_USER, cue.GENERAL_QUESTION].some((each) => each.test(folded)))
     return false;
+  if (cue.TERM_OF_THE_ART.test(folded) && cue.ASKS_TO_LEARN.test(folded)) return false;
   if (cue.SMALL_TALK.test(folded)) return cue.ASKS_MORE.test(folded);
-  return cue.CARRIES_ON.test(folded) || (words <= FRAGMENT_WORDS && !cue.SELF_CONTAINED.test(folded));
+  if (cue.CARRIES_ON.test(folded)) return true;
+  if (cue.SELF_CONTAINED.test(folded)) return false;
+  return words <= FRAGMENT_WORDS || (words <= SHORT_QUESTION_WORDS && cue.TIME_OR_THEME.test(folded));
 }

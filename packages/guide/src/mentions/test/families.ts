@@ -119,6 +119,33 @@ export const FAMILIES = {
     tong, Kevin 吴, colleague, m, 1990-04-04
     laoye, 白德山, other, m, 1945-08-01, 姥爷
     tangge, 田思齐, other, m, 1993-03-03, 堂哥`),
+  byrne: family(`
+    self, Niamh Byrne, self, f, 1991-02-02
+    jo, Joanna Reid, spouse, f, 1989-05-15, Jo
+    carol, Carol Byrne, mother, f, 1964-07-07
+    ray, Ray Byrne, father, m, 1961-03-21
+    jack, Jack Byrne, child, m, 2018-01-30
+    river, River Byrne, child, m, 2022-10-05
+    holly, Holly Byrne, sibling, f, 1988-12-20
+    nick, Nick Byrne, sibling, m, 1996-04-04
+    siobhan, Siobhán Kelly, friend, f, 1991-09-01
+    grant, Grant Ellis, colleague, m, 1977-06-06, supervisor
+    don, Don Reid, other, m, 1958-02-02, father-in-law
+    peg, Peggy Walsh, other, f, 1939-01-01, Granny`),
+  lin: family(`
+    self, 林家宏, self, m, 1976-08-08
+    wife, 張淑芬, spouse, f, 1978-03-03, 阿芬
+    mum, 林王美珠, mother, f, 1950-05-05
+    son, 林冠宇, child, m, 2005-11-11
+    d1, 林欣然, child, f, 2008-02-22
+    d2, 林小滿, child, f, 2013-05-21
+    s1, 林雅惠, sibling, f, 1971-01-01
+    s2, 林雅玲, sibling, f, 1973-09-09
+    bro, 林家銘, sibling, m, 1980-06-06
+    pal, 周全, friend, m, 1976-04-04, 胖子
+    boss, 高明, colleague, m, 1968-10-10, 高經理, 主管
+    mil, 張陳秀, other, f, 1953-07-07, 丈母娘
+    fil, 張進財, other, m, 1950-12-12, father-in-law`),
   leung: family(`
     self, 梁詠詩, self, f, 1989-06-18
     wai, Eric 鄧偉強, spouse, m, 1987-02-02
