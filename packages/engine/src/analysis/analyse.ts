@@ -49,6 +49,12 @@ export function analyseChart({ pillars, commandingStem }: ChartToRead): ChartAna
   };
 }
 
+/** The useful element alone, without the rest of the reading. */
+export function usefulElementOf(pillars: NatalPillars): Element {
+  const survey = surveyChart(pillars);
+  return chooseUseful(survey, judgeStrength(survey, findRoots(survey))).element;
+}
+
 /** What an unknown or doubted hour would change. */
 export function readingsByHour(chart: ChartToRead): HourReading[] {
   return BRANCHES.map((branch) => {

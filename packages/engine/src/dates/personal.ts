@@ -1,4 +1,4 @@
-import { analyseChart, type ChartToRead } from '../analysis';
+import { usefulElementOf, type ChartToRead } from '../analysis';
 import {
   branchOf,
   branchesClash,
@@ -7,7 +7,7 @@ import {
   branchesPunish,
   branchesShareFrame,
 } from '../ganzhi';
-import { elementInRole, elementOf, horseOf, salaryOf, stemOf, stemsCombine } from '../ganzhi';
+import { elementOf, horseOf, roleOf, salaryOf, stemOf, stemsCombine } from '../ganzhi';
 import type { Branch, Element, Pillar } from '../ganzhi';
 import { isKilling, isNobleOf } from './stemRules';
 import type { Participant, PersonalRule, Purpose, Reason } from './types';
@@ -34,7 +34,7 @@ const EFFECTS: Record<PersonalRule, number | 'avoid'> = {
 
 export function participantOf(id: string, chart: ChartToRead): Participant {
   const { year, day, hour } = chart.pillars;
-  return { id, year, day, useful: hour ? analyseChart(chart).useful.element : null };
+  return { id, year, day, useful: hour ? usefulElementOf(chart.pillars) : null };
 }
 
 const chafe = (a: Branch, b: Branch): boolean => branchesPunish(a, b) || branchesHarm(a, b);
@@ -81,11 +81,12 @@ function dayRules(date: Pillar, { day, year }: Participant, purpose: Purpose): P
 
 /** The date's stem and branch each add two points if they are the useful element, and cost two if they control it. */
 function elementReasons(date: Pillar, personId: string, useful: Element): Reason[] {
-  const elements = [elementOf(stemOf(date)), elementOf(branchOf(date))];
-  const count = (element: Element): number => elements.filter((each) => each === element).length;
-  return [2 * count(useful), -2 * count(elementInRole(useful, 'officer'))]
-    .filter((points) => points !== 0)
-    .map((points) => ({ kind: 'element', points, allows: 'recommended', personId, useful }));
+  const roles = [roleOf(useful, elementOf(stemOf(date))), roleOf(useful, elementOf(branchOf(date)))];
+  const points = roles[0] === roles[1] ? 4 : 2;
+  const reasons: Reason[] = [];
+  if (roles.includes('companion')) reasons.push({ kind: 'element', points, allows: 'recommended', personId, useful });
+  if (roles.includes('officer')) reasons.push({ kind: 'element', points: -points, allows: 'recommended', personId, useful });
+  return reasons;
 }
 
 function reasonOf(rule: PersonalRule, personId: string, natal: Pillar): Reason {

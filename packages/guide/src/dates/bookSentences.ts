@@ -11,6 +11,9 @@ type SpiritReason = Extract<Reason, { spirit: Spirit }>;
 
 const english = (spirit: Spirit): string => labelOf(spiritName(spirit), 'en');
 
+/** Their names already say why they fall on the day. */
+const SELF_EVIDENT: readonly Spirit[] = ['巳日', '亥日', '癸亥'];
+
 const HARM_OUTCOMES: Record<Tier, Bilingual> = {
   recommended: { en: 'the good outweighs the harm', zh: '吉足胜凶' },
   plain: { en: 'good and harm cancel out, so the day is plain at best', zh: '吉凶相抵，至多算平常' },
@@ -53,7 +56,9 @@ function spiritSentence(reason: SpiritReason, day: JudgedDay, event: Bilingual):
       zh: `${name.zh}又属德神，能化解小凶。`,
     };
   const placement = placementOf(spirit, day);
-  const falls = { en: `${name.en} falls ${placement.en}.`, zh: `${placement.zh}为${name.zh}` };
+  const falls = SELF_EVIDENT.includes(spirit)
+    ? { en: `This is a ${name.en}.`, zh: `这天是${name.zh}` }
+    : { en: `${name.en} falls ${placement.en}.`, zh: `${placement.zh}为${name.zh}` };
   const [, en, zh] = SPIRIT_NOTES[spirit];
   if (kind === 'taboo')
     return {

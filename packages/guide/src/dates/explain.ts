@@ -3,7 +3,7 @@ import type { Language } from '@astrology/contract/primitives';
 import type { JudgedDay, Purpose, Reason } from '@astrology/engine/dates';
 import { bookSentence } from './bookSentences';
 import { personalSentence } from './personalSentences';
-import { dateSource, sourceKeyOf } from './sources';
+import { SOURCES, sourceKeyOf } from './sources';
 
 /** In the order that a reader needs them. */
 const BEARINGS = ['rulesOut', 'holdsBack', 'helps', 'cautions', 'scoring'] as const;
@@ -36,12 +36,12 @@ export function explainDay(day: JudgedDay, { purpose, language, people }: Audien
   return day.reasons
     .map((reason): ExplainedReason => {
       const isPersonal = 'personId' in reason;
-      const sentence = isPersonal
-        ? personalSentence(reason, day.pillar, people.find(({ id }) => id === reason.personId)?.name)
-        : bookSentence(reason, day, purpose);
-      const { label, citation } = dateSource(sourceKeyOf(reason, purpose));
+      const text = isPersonal
+        ? personalSentence(reason, day.pillar, language, people.find(({ id }) => id === reason.personId)?.name)
+        : bookSentence(reason, day, purpose)[language];
+      const { label, citation } = SOURCES[sourceKeyOf(reason, purpose)];
       return {
-        text: sentence[language],
+        text,
         bearing: bearingOf(reason),
         points: reason.points,
         personId: isPersonal ? reason.personId : null,

@@ -9,8 +9,8 @@ const MONTHS = 'January February March April May June July August September Octo
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 
 export function listOf(items: readonly string[], language: Language): string {
-  if (language === 'zh') return items.join('、');
-  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+  const [comma, and] = language === 'zh' ? ['、', '和'] : [', ', ' and '];
+  return items.length > 1 ? `${items.slice(0, -1).join(comma)}${and}${items.at(-1)}` : items.join('');
 }
 
 export const weekdayName = (weekday: number): Bilingual => ({

@@ -4,7 +4,7 @@ import { branchOf, type Pillar } from '@astrology/engine/ganzhi';
 import { signName } from '../terms';
 import type { ExplainedReason } from './explain';
 import { HOUR_NOTES } from './names';
-import { dateSource } from './sources';
+import { SOURCES } from './sources';
 
 const COMMA = { en: ', ', zh: '、' };
 
@@ -21,7 +21,7 @@ export const hoursText = (hours: readonly BestHour[], language: Language): strin
     .join(COMMA[language]);
 
 export function explainHour({ pillar, merits, from, to }: BestHour, language: Language): ExplainedReason {
-  const { label, citation } = dateSource('hours');
+  const { label, citation } = SOURCES.hours;
   const notes = merits.map((merit) => HOUR_NOTES[merit][language]).join(COMMA[language]);
   const name = hourName(pillar, language);
   const text = { en: `${from}–${to}, the ${name}: ${notes}.`, zh: `${name}${from}–${to}：${notes}。` }[

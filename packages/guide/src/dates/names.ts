@@ -3,10 +3,11 @@ import type { Festival, Mansion, PathGod, Spirit } from '@astrology/engine/alman
 import type { HourFault, HourMerit, Purpose, Tier } from '@astrology/engine/dates';
 import { SPIRIT_NOTES } from './spiritNotes';
 
-export const spiritName = (spirit: Spirit): Bilingual => ({
-  en: SPIRIT_NOTES[spirit][0],
-  zh: spirit.length === 1 ? `${spirit}日` : spirit,
-});
+/** An officer, whose name is one character, reads as a kind of day. */
+export function spiritName(spirit: Spirit): Bilingual {
+  const [en] = SPIRIT_NOTES[spirit];
+  return spirit.length === 1 ? { en: `${en} Day`, zh: `${spirit}日` } : { en, zh: spirit };
+}
 
 export const PURPOSE_NAMES: Record<Purpose, Bilingual> = {
   wedding: { en: 'Wedding', zh: '嫁娶' },

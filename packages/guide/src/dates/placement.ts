@@ -21,7 +21,7 @@ function tabledPlacement(spirit: Spirit, { pillar, monthPillar }: JudgedDay): Bi
   }[period];
   return {
     en: `on ${mark.en} days ${during.en}`,
-    zh: `${during.zh}逢${mark.zh}${period === 'always' ? '' : '日'}`,
+    zh: `${during.zh}逢${mark.zh}日`,
   };
 }
 

@@ -2,12 +2,14 @@ import type { Citation } from '@astrology/contract/library';
 import type { Bilingual } from '@astrology/contract/primitives';
 import type { Spirit } from '@astrology/engine/almanac';
 import type { PersonalRule, Purpose, Reason } from '@astrology/engine/dates';
+import { tabulate } from '@astrology/engine/ganzhi';
 import { withDigits } from '../text';
 import { DATE_PASSAGES } from './passages';
 
-type SourceKey = keyof typeof DATE_PASSAGES | 'custom' | 'convention';
+type PassageKey = keyof typeof DATE_PASSAGES;
+type SourceKey = PassageKey | 'custom' | 'convention';
 
-export interface Source {
+interface Source {
   label: Bilingual;
   citation: Citation | null;
 }
@@ -49,17 +51,14 @@ export function sourceKeyOf(reason: Reason, purpose: Purpose): SourceKey {
   }
 }
 
-export function dateSource(key: SourceKey): Source {
-  if (key === 'custom') return { label: { en: 'Custom', zh: '民间习俗' }, citation: null };
-  if (key === 'convention')
-    return { label: { en: 'This app’s scoring', zh: '本应用的计分约定' }, citation: null };
+function bookSource(key: PassageKey): Source {
   const { citation } = DATE_PASSAGES[key];
   const chapter = withDigits(citation.chapterTitle.slice(1));
-  return {
-    label: {
-      en: `Imperial Almanac 协纪辨方书, ch. ${chapter}`,
-      zh: `《协纪辨方书》${citation.chapterTitle}`,
-    },
-    citation,
-  };
+  return { label: { en: `Imperial Almanac 协纪辨方书, ch. ${chapter}`, zh: `《协纪辨方书》${citation.chapterTitle}` }, citation };
 }
+
+export const SOURCES: Record<SourceKey, Source> = {
+  ...tabulate(Object.keys(DATE_PASSAGES) as PassageKey[], bookSource),
+  custom: { label: { en: 'Custom', zh: '民间习俗' }, citation: null },
+  convention: { label: { en: 'This app’s scoring', zh: '本应用的计分约定' }, citation: null },
+};
