@@ -1,12 +1,10 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { sampleRecord } from '../../packages/contract/test/sampleRecords';
+import { spawnServer } from '../../server/test/serverProcess';
 import { quickSession } from '../../server/test/users';
 import { openBackend } from '../../tools/devices/backend';
 import { SimulatedDevice } from '../../tools/devices/SimulatedDevice';
@@ -14,24 +12,8 @@ import { SimulatedDevice } from '../../tools/devices/SimulatedDevice';
 const KILLS = Number(process.env.SERVER_KILLS ?? 3);
 const WRITERS = 8;
 
-async function startServer(dataDir) {
-  const env = { PORT: '0', DATA_DIR: dataDir, LOG_LEVEL: 'error' };
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
-    env,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const kill = () => void child.kill('SIGKILL');
-  onTestFinished(kill);
-  const exited = once(child, 'exit');
-  for await (const line of createInterface(child.stdout)) {
-    const [url] = /http:\S+/.exec(line) ?? [];
-    if (url) return { url, kill, exited };
-  }
-  throw new Error('The server did not start');
-}
-
 /** Writes on several connections, kills the server at the given acknowledgement, and returns the ids acknowledged. */
-async function writeUntilKilled({ url, kill, exited }, token, killAt) {
+async function writeUntilKilled({ url, stop }, token, killAt) {
   const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
   const acknowledged = [];
   async function keepWriting() {
@@ -44,10 +26,10 @@ async function writeUntilKilled({ url, kill, exited }, token, killAt) {
       }).catch(() => null);
       if (!reply) return;
       expect(reply.status).toBe(201);
-      if (acknowledged.push(record.id) === killAt) kill();
+      if (acknowledged.push(record.id) === killAt) await stop('SIGKILL');
     }
   }
-  await Promise.all([exited, ...Array.from({ length: WRITERS }, keepWriting)]);
+  await Promise.all(Array.from({ length: WRITERS }, keepWriting));
   return acknowledged;
 }
 
@@ -64,7 +46,7 @@ test(
 
     const acknowledged = [];
     for (const killAt of fc.sample(fc.integer({ min: 1, max: 200 }), KILLS))
-      acknowledged.push(...(await writeUntilKilled(await startServer(dataDir), session.accessToken, killAt)));
+      acknowledged.push(...(await writeUntilKilled(await spawnServer({ DATA_DIR: dataDir, DATABASE_URL: '' }), session.accessToken, killAt)));
 
     const after = await openBackend(file);
     const { records, sync } = await new SimulatedDevice(after.app, session).start();

@@ -15,6 +15,8 @@ import { recordIn, RecordReader, served } from './RecordReader';
 import type { RecordRow } from './tables';
 
 const CASCADE_BATCH = 200;
+/** For one record, and also for one statement: SQLite takes at most 32,766 parameters. */
+const MOST_LINKS = 2500;
 
 interface Revision {
   id: string;
@@ -103,7 +105,9 @@ export class RecordWriter extends RecordReader {
   /** Only a parent must have arrived. Any other link may point to a record that is still on its way. */
   private async deletedTargetsOf(collection: CollectionName, record: AnyRecord): Promise<Set<string>> {
     const deleted = new Set<string>();
-    for (const { field, to, id } of targetsOf(collection, record)) {
+    const targets = targetsOf(collection, record);
+    if (targets.length > MOST_LINKS) throw new ApiError('tooLarge', `A record names at most ${MOST_LINKS} others`);
+    for (const { field, to, id } of targets) {
       const target = await this.rowOf(to, id);
       if (!target && field === COLLECTIONS[collection].parent)
         throw new ApiError('missingParent', `${field} names nothing in ${to}`);
@@ -153,6 +157,6 @@ export class RecordWriter extends RecordReader {
       const targets = record ? targetsOf(collection, record).map(({ to, id }) => recordKey(to, id)) : [];
       return [...new Set(targets)].map((target) => ({ ...scope, id: row.id, target }));
     });
-    if (links.length > 0) await this.db.insertInto('recordLinks').values(links).execute();
+    while (links.length > 0) await this.db.insertInto('recordLinks').values(links.splice(0, MOST_LINKS)).execute();
   }
 }

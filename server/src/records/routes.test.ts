@@ -73,6 +73,8 @@ describe('writes', () => {
     expect((await user.post('/people', { ...person({}), name: ' ' })).json().message).toContain('name');
     expect((await user.put('/people/other', person({}))).json().message).toContain('differ');
     expect((await user.post('/people', { name: 'x'.repeat(300_000) })).statusCode).toBe(413);
+    const crowded = { ...sampleRecord('conversations'), personIds: Array(3000).fill('person') };
+    expect((await user.post('/conversations', crowded)).statusCode).toBeOneOf([400, 413]);
     expect((await user.put('/messages/message', sampleRecord('messages'))).statusCode).toBe(404);
   });
 
