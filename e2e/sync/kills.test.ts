@@ -46,7 +46,13 @@ test(
 
     const acknowledged = [];
     for (const killAt of fc.sample(fc.integer({ min: 1, max: 200 }), KILLS))
-      acknowledged.push(...(await writeUntilKilled(await spawnServer({ DATA_DIR: dataDir, DATABASE_URL: '' }), session.accessToken, killAt)));
+      acknowledged.push(
+        ...(await writeUntilKilled(
+          await spawnServer({ DATA_DIR: dataDir, DATABASE_URL: '' }),
+          session.accessToken,
+          killAt,
+        )),
+      );
 
     const after = await openBackend(file);
     const { records, sync } = await new SimulatedDevice(after.app, session).start();

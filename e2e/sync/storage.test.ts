@@ -112,20 +112,17 @@ test('a full store refuses a save, still sends what waits, and catches up once t
   expect((await device.start()).records.people.list).toMatchObject([{ id: 'kept' }]);
 });
 
-test(
-  'the usual account takes under 100 kB of AsyncStorage, and a start reads no file',
-  async () => {
-    const { device, sync, stored } = await accountWith([]);
-    await fillAccount(stored, 1);
-    await sync.run();
-    expect(device.storage.small.bytes).toBeLessThan(100_000);
-    const readFile = vi.spyOn(device.storage.files, 'read');
-    const { records } = await device.start();
-    expect(readFile).not.toHaveBeenCalled();
-    const { people, charts, messages } = await records.readAll();
-    expect([people.length, charts.length, messages.length]).toEqual([50, 200, 2000]);
-  },
-);
+test('the usual account takes under 100 kB of AsyncStorage, and a start reads no file', async () => {
+  const { device, sync, stored } = await accountWith([]);
+  await fillAccount(stored, 1);
+  await sync.run();
+  expect(device.storage.small.bytes).toBeLessThan(100_000);
+  const readFile = vi.spyOn(device.storage.files, 'read');
+  const { records } = await device.start();
+  expect(readFile).not.toHaveBeenCalled();
+  const { people, charts, messages } = await records.readAll();
+  expect([people.length, charts.length, messages.length]).toEqual([50, 200, 2000]);
+});
 
 describe('the export', () => {
   test('holds every collection and unsent work, also offline', async () => {

@@ -77,7 +77,7 @@ export function promptFor(request: ChatRequest, past: Past, draft: Draft): Promp
     periods: draft.details.timeline?.spans.filter(({ inFocus }) => inFocus),
     passage: attachment?.kind === 'quote' ? attachment.quote.passage : undefined,
     memory: past.memory.slice(0, MEMORIES).map(({ question, practice }) => ({ question, practice })),
-    plan: draft.plan ? (JSON.parse(planForPrompt(draft.plan)) as unknown) : draft.text,
+    plan: draft.plan ? planForPrompt(draft.plan) : draft.text,
     message: text,
   };
   return [

@@ -106,7 +106,8 @@ export class RecordWriter extends RecordReader {
   private async deletedTargetsOf(collection: CollectionName, record: AnyRecord): Promise<Set<string>> {
     const deleted = new Set<string>();
     const targets = targetsOf(collection, record);
-    if (targets.length > MOST_LINKS) throw new ApiError('tooLarge', `A record names at most ${MOST_LINKS} others`);
+    if (targets.length > MOST_LINKS)
+      throw new ApiError('tooLarge', `A record names at most ${MOST_LINKS} others`);
     for (const { field, to, id } of targets) {
       const target = await this.rowOf(to, id);
       if (!target && field === COLLECTIONS[collection].parent)
@@ -157,6 +158,7 @@ export class RecordWriter extends RecordReader {
       const targets = record ? targetsOf(collection, record).map(({ to, id }) => recordKey(to, id)) : [];
       return [...new Set(targets)].map((target) => ({ ...scope, id: row.id, target }));
     });
-    while (links.length > 0) await this.db.insertInto('recordLinks').values(links.splice(0, MOST_LINKS)).execute();
+    while (links.length > 0)
+      await this.db.insertInto('recordLinks').values(links.splice(0, MOST_LINKS)).execute();
   }
 }

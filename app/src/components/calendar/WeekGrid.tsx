@@ -1,5 +1,5 @@
 import type { Language } from '@astrology/contract/primitives';
-import { weekdayName } from '@astrology/guide/dates';
+import { weekdayName } from '@astrology/guide/terms';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../helpers/i18n';

@@ -25,4 +25,5 @@ const BASES = new Map([
 ]);
 
 /** What a tabled spirit is looked up by. The officers and their companions go by month and branch. */
-export const basisOf = (spirit: Spirit): SpiritBasis => BASES.get(spirit) ?? { period: 'month', part: 'branch' };
+export const basisOf = (spirit: Spirit): SpiritBasis =>
+  BASES.get(spirit) ?? { period: 'month', part: 'branch' };

@@ -9,6 +9,7 @@ import {
   type ElementRole,
 } from '../ganzhi';
 import { forcesOf, signsOf } from './forces';
+import { isStrong } from './strength';
 import { isBlade } from './structure';
 import { TOKEN_SHARE, isShown, type Survey } from './survey';
 import type { ChartAnalysis, PatternKey, TemperamentPattern } from './types';
@@ -77,8 +78,6 @@ const ELEMENT_PATTERNS: readonly ElementPattern[] = [
   },
 ];
 
-const isStrong = ({ strength }: Verdicts): boolean =>
-  strength.verdict === 'strong' || strength.following?.kind === 'dominant';
 const easedByRole = ({ self }: Survey, role: ElementRole): Element[] => [elementInRole(self, role)];
 
 function blade(survey: Survey, verdicts: Verdicts): TemperamentPattern | null {

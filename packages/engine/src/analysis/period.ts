@@ -67,8 +67,8 @@ function contactFactors(chart: ChartAnalysis, pillar: Pillar, standing: Standing
 function trioFactors(chart: ChartAnalysis, pillar: Pillar, standing: readonly Standing[]): PeriodFactor[] {
   if (standing.some((each) => branchOf(each.pillar) === branchOf(pillar))) return [];
   return findInteractions<string>([{ place: 'period', pillar }, ...standing]).flatMap(
-    ({ kind, element, signs }): PeriodFactor[] => {
-      if (!element || (kind !== '三合' && kind !== '三会')) return [];
+    ({ kind, element, places, signs }): PeriodFactor[] => {
+      if (!element || !places.includes('period') || (kind !== '三合' && kind !== '三会')) return [];
       const points = 2 * CONTACT_POINTS * worthOf(chart, element);
       return [{ kind: 'completes-trio', points, element, signs: [...new Set(signs)], against: null }];
     },

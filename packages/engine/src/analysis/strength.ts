@@ -54,3 +54,7 @@ export function judgeStrength(survey: Survey, roots: readonly Root[]): Strength 
     closeness: closenessOf(support - STRONG_FROM, survey.pillars.hour ? 5 : 10),
   };
 }
+
+/** A chart that follows its own element counts as strong, and one that yields as weak. */
+export const isStrong = ({ strength }: { strength: Strength }): boolean =>
+  strength.verdict === 'strong' || strength.following?.kind === 'dominant';

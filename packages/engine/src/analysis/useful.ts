@@ -101,6 +101,11 @@ export function chooseUseful(survey: Survey, strength: Strength): UsefulGod {
   const { favourable, unfavourable } = sidesOf(role, fault, strength.following);
   const followed = strength.following ? [strength.following.role] : [];
   const firmness: Closeness = element === wanted[0] ? strength.closeness : 'leaning';
+  const placed = [role, ...followed, ...favourable, ...unfavourable].map(elementFor);
+  // 寒暖: more fire in high summer, or more water in midwinter, is never idle.
+  const excess = (['fire', 'water'] as const).filter(
+    (each) => each === elementOf(survey.month) && !placed.includes(each) && !strength.following,
+  );
   return {
     element,
     role,
@@ -109,7 +114,7 @@ export function chooseUseful(survey: Survey, strength: Strength): UsefulGod {
     closeness: able.length === 0 || strength.closeness === 'close' ? 'close' : firmness,
     runnerUp,
     favourable: [...followed, ...favourable].filter((each) => each !== role).map(elementFor),
-    unfavourable: unfavourable.map(elementFor),
+    unfavourable: [...unfavourable.map(elementFor), ...excess],
   };
 }
 

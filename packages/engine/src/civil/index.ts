@@ -33,6 +33,8 @@ export const yearOf = (date: CivilDate): number => Number(date.slice(0, 4));
 /** 0 is Sunday. */
 export const weekdayOf = (day: EpochDay): number => mod(day + 4, 7);
 
+export const ADULT_AGE = 18;
+
 /** Completed years of age. */
 export const ageOn = (birthDate: CivilDate, today: CivilDate): number =>
   yearOf(today) - yearOf(birthDate) - (today.slice(5) < birthDate.slice(5) ? 1 : 0);

@@ -84,8 +84,10 @@ function elementReasons(date: Pillar, personId: string, useful: Element): Reason
   const roles = [roleOf(useful, elementOf(stemOf(date))), roleOf(useful, elementOf(branchOf(date)))];
   const points = roles[0] === roles[1] ? 4 : 2;
   const reasons: Reason[] = [];
-  if (roles.includes('companion')) reasons.push({ kind: 'element', points, allows: 'recommended', personId, useful });
-  if (roles.includes('officer')) reasons.push({ kind: 'element', points: -points, allows: 'recommended', personId, useful });
+  if (roles.includes('companion'))
+    reasons.push({ kind: 'element', points, allows: 'recommended', personId, useful });
+  if (roles.includes('officer'))
+    reasons.push({ kind: 'element', points: -points, allows: 'recommended', personId, useful });
   return reasons;
 }
 

@@ -10,7 +10,9 @@ const today = '2027-01-06';
 const FACT = /\{(.+?)(?::(\w+))?\}/g;
 
 const linesOf = (name) =>
-  readFileSync(new URL(`fixtures/${name}.txt`, import.meta.url), 'utf8').split('\n').filter((line) => line && !line.startsWith('#'));
+  readFileSync(new URL(`fixtures/${name}.txt`, import.meta.url), 'utf8')
+    .split('\n')
+    .filter((line) => line && !line.startsWith('#'));
 
 const couple = (mine, his) => [
   { name: 'Nina', isSelf: true, relationship: 'self', gender: 'female', pillars: mine },
@@ -18,7 +20,8 @@ const couple = (mine, his) => [
 ];
 
 const pinyinOf = (sign) => PINYIN[ganzhi.isStem(sign) ? 'stems' : 'branches'][ganzhi.indexOfSign(sign)];
-const nameOf = (value) => (value.length === 1 ? signName(value) : ganzhi.isPillar(value) ? pillarName(value) : baziTermName(value));
+const nameOf = (value) =>
+  value.length === 1 ? signName(value) : ganzhi.isPillar(value) ? pillarName(value) : baziTermName(value);
 const STYLES = {
   plain: (value) => value,
   en: (value) => nameOf(value).en,
@@ -32,15 +35,21 @@ function factOf(path, [mine, his]) {
   const pillars = path.startsWith('tom.') ? his : mine;
   const [position, part = 'pillar'] = path.replace('tom.', '').split('.');
   const pillar = pillars[position] ?? ganzhi.pillarOfYear(Number(position));
-  return { pillar, stem: pillar[0], branch: pillar[1], god: ganzhi.tenGodOf(pillars.day[0], pillar[0]) }[part];
+  return { pillar, stem: pillar[0], branch: pillar[1], god: ganzhi.tenGodOf(pillars.day[0], pillar[0]) }[
+    part
+  ];
 }
 
 /** Fills a template, moving its last fact `shift` places round that fact's cycle. */
 function fill(template, charts, shift) {
   return template.replace(FACT, (_, path, style = 'plain', position) => {
     const fact = factOf(path, charts);
-    const cycle = [ganzhi.STEMS, ganzhi.BRANCHES, ganzhi.PILLARS, ganzhi.TEN_GODS].find((each) => each.includes(fact));
-    return STYLES[style](ganzhi.cyclic(cycle, cycle.indexOf(fact) + (position === template.lastIndexOf('{') ? shift : 0)));
+    const cycle = [ganzhi.STEMS, ganzhi.BRANCHES, ganzhi.PILLARS, ganzhi.TEN_GODS].find((each) =>
+      each.includes(fact),
+    );
+    return STYLES[style](
+      ganzhi.cyclic(cycle, cycle.indexOf(fact) + (position === template.lastIndexOf('{') ? shift : 0)),
+    );
   });
 }
 
@@ -73,7 +82,11 @@ describe('a reply', () => {
 
   it('remembers whom the last sentence was about', () => {
     const check = claimChecker({ people, today });
-    expect(['Now for Tom.', 'The day master is 丁.', 'The day pillar is 辛亥.'].map(check)).toEqual([null, null, 'pillar']);
+    expect(['Now for Tom.', 'The day master is 丁.', 'The day pillar is 辛亥.'].map(check)).toEqual([
+      null,
+      null,
+      'pillar',
+    ]);
   });
 
   it('may not give an hour pillar to someone whose hour is unknown', () => {
@@ -87,6 +100,9 @@ describe('a reply', () => {
 
   it('may not invent a quotation on the line after its source', () => {
     const check = claimChecker({ people, today });
-    expect(['Liu Bowen puts it this way:', '> Soft metal outlasts the sword.'].map(check)).toEqual([null, 'quotation']);
+    expect(['Liu Bowen puts it this way:', '> Soft metal outlasts the sword.'].map(check)).toEqual([
+      null,
+      'quotation',
+    ]);
   });
 });

@@ -22,9 +22,10 @@ function signEntries(sign: ganzhi.Sign): Entry[] {
   const named = ganzhi.isStem(sign) ? { stem: sign } : { branch: sign };
   return [
     ...signs(sign, { form: 'characters', ...named }),
-    ...(words.PINYIN.ambiguous.includes(pinyinOf(sign))
+    // "Wu" is both 戊 and 午, so it names a sign without saying which.
+    ...(words.PINYIN.ordinaryWords.includes(pinyinOf(sign))
       ? []
-      : signs(pinyinOf(sign), { form: 'pinyin', ...named })),
+      : signs(pinyinOf(sign), { form: 'pinyin', ...(pinyinOf(sign) !== 'wu' && named) })),
     ...(ganzhi.isStem(sign)
       ? signs(
           `${signName(sign).en}, ${ganzhi.isYang(sign) ? '阳' : '阴'}${ELEMENT_NAMES[ganzhi.elementOf(sign)].zh}`,
@@ -96,6 +97,7 @@ function personEntries(people: readonly ClaimSubject[]): Entry[] {
   const others = (gender?: string): ClaimSubject[] =>
     people.filter((person) => !person.isSelf && (!gender || (person.gender ?? gender) === gender));
   return [
+    ...entries(words.EVERYONE, { kind: 'person', candidates: people }),
     ...entries(words.READER, { kind: 'person', candidates: people.filter(({ isSelf }) => isSelf) }),
     ...pairs(words.PRONOUNS).flatMap(([gender, list]) =>
       entries(list, { kind: 'person', candidates: others(gender), isPronoun: true }),

@@ -59,7 +59,12 @@ export function tokensOf(sentence: string, lexicon: Lexicon, attention: Attentio
       via.push(text);
       continue;
     }
-    if (meaning.kind === 'person') attend(attention, meaning);
+    if (meaning.kind === 'person') {
+      const wasOpen = attention.named.length === 0;
+      attend(attention, meaning);
+      // "As a Yin Metal day master, you…": until someone is named, a sentence is about whoever it names first.
+      if (wasOpen) for (const token of tokens) token.owners = attention.owners;
+    }
     if (meaning.kind === 'signs' && last?.kind === 'signs' && renames(last.namings, meaning.namings, via))
       last.namings = [...last.namings, ...meaning.namings];
     else tokens.push({ ...meaning, via, owners: attention.owners });

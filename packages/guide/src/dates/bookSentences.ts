@@ -1,8 +1,7 @@
 import type { Bilingual } from '@astrology/contract/primitives';
 import { isYellowPath, type Spirit } from '@astrology/engine/almanac';
 import { SCORE_BANDS, type JudgedDay, type Purpose, type Reason, type Tier } from '@astrology/engine/dates';
-import { labelOf } from '../terms';
-import { listOf } from './format';
+import { labelOf, listOf } from '../terms';
 import { eventName, pathGodName, spiritName } from './names';
 import { placementOf } from './placement';
 import { SPIRIT_NOTES } from './spiritNotes';

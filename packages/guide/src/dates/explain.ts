@@ -37,7 +37,12 @@ export function explainDay(day: JudgedDay, { purpose, language, people }: Audien
     .map((reason): ExplainedReason => {
       const isPersonal = 'personId' in reason;
       const text = isPersonal
-        ? personalSentence(reason, day.pillar, language, people.find(({ id }) => id === reason.personId)?.name)
+        ? personalSentence(
+            reason,
+            day.pillar,
+            language,
+            people.find(({ id }) => id === reason.personId)?.name,
+          )
         : bookSentence(reason, day, purpose)[language];
       const { label, citation } = SOURCES[sourceKeyOf(reason, purpose)];
       return {

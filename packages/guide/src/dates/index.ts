@@ -1,6 +1,5 @@
 export * from './explain';
 export * from './facts';
-export { weekdayName } from './format';
 export * from './hours';
 export * from './names';
 export * from './passages';

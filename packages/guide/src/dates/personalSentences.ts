@@ -1,12 +1,22 @@
 import { LANGUAGES, type Bilingual, type Language } from '@astrology/contract/primitives';
 import type { PersonalRule, Reason } from '@astrology/engine/dates';
-import { BRANCHES, STEMS, branchOf, elementInRole, stemOf, tabulate, type Pillar } from '@astrology/engine/ganzhi';
+import {
+  BRANCHES,
+  STEMS,
+  branchOf,
+  elementInRole,
+  stemOf,
+  tabulate,
+  type Pillar,
+} from '@astrology/engine/ganzhi';
 import { ELEMENT_NAMES, labelOf, signName } from '../terms';
 
 /** `branch` and `stem` are the date's; `own` and `ownStem` belong to the person's pillar. */
 type Words = Record<'whose' | 'stem' | 'branch' | 'ownStem' | 'own', string>;
 
-const SIGN_LABELS = tabulate(LANGUAGES, (language) => tabulate([...STEMS, ...BRANCHES], (sign) => labelOf(signName(sign), language)));
+const SIGN_LABELS = tabulate(LANGUAGES, (language) =>
+  tabulate([...STEMS, ...BRANCHES], (sign) => labelOf(signName(sign), language)),
+);
 
 const SENTENCES: Record<PersonalRule, (words: Words) => Bilingual> = {
   'year-double-clash': ({ branch, whose, own, stem, ownStem }) => ({
@@ -92,7 +102,12 @@ function elementSentence(
 }
 
 /** Without a name, the sentence speaks to the reader. */
-export function personalSentence(reason: Extract<Reason, { personId: string }>, date: Pillar, language: Language, name?: string): string {
+export function personalSentence(
+  reason: Extract<Reason, { personId: string }>,
+  date: Pillar,
+  language: Language,
+  name?: string,
+): string {
   const whose = name ? { en: `${name}’s`, zh: `${name}的` } : { en: 'your', zh: '你的' };
   if (reason.kind === 'element') return elementSentence(reason, whose)[language];
   const labels = SIGN_LABELS[language];

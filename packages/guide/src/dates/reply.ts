@@ -7,7 +7,7 @@ import type { CivilDate } from '@astrology/engine/civil';
 import { NO_FILTER, byMerit, type Tier } from '@astrology/engine/dates';
 import { escapeMarkdown } from '../wording/markdown';
 import { explainDay, mainReasons, withSource, type Audience, type ExplainedReason } from './explain';
-import { dayName, listOf, rangeName, weekdayName } from './format';
+import { dayName, listOf, rangeName, weekdayName } from '../terms';
 import { hoursText } from './hours';
 import { eventName } from './names';
 import * as lines from './replyLines';

@@ -10,7 +10,7 @@ import {
   type DateRange,
   type RangeProblem,
 } from '@astrology/engine/dates';
-import { dateName, monthName, rangeName } from './format';
+import { dateName, monthName, rangeName } from '../terms';
 
 export type FollowUps = [Bilingual, Bilingual, Bilingual];
 

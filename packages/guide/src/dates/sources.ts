@@ -54,7 +54,13 @@ export function sourceKeyOf(reason: Reason, purpose: Purpose): SourceKey {
 function bookSource(key: PassageKey): Source {
   const { citation } = DATE_PASSAGES[key];
   const chapter = withDigits(citation.chapterTitle.slice(1));
-  return { label: { en: `Imperial Almanac 协纪辨方书, ch. ${chapter}`, zh: `《协纪辨方书》${citation.chapterTitle}` }, citation };
+  return {
+    label: {
+      en: `Imperial Almanac 协纪辨方书, ch. ${chapter}`,
+      zh: `《协纪辨方书》${citation.chapterTitle}`,
+    },
+    citation,
+  };
 }
 
 export const SOURCES: Record<SourceKey, Source> = {

@@ -1,1 +1,2 @@
+export * from './planReply';
 export type * from './types';

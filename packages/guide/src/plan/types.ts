@@ -26,7 +26,7 @@ export interface Claim {
   /** A reading says what is so, a reason where the chart shows it; items make a list. */
   kind: 'reading' | 'reason' | 'item' | 'caveat';
   text: Bilingual;
-  evidence: Bilingual[];
+  evidence: Bilingual | null;
 }
 
 /** All that a reply says, in both languages, as plain text. */
@@ -37,7 +37,8 @@ export interface ReplyPlan {
   /** `stance` is the answer as a code, such as `yes` or `testing`. */
   verdict: { stance: string; text: Bilingual };
   claims: Claim[];
-  practice: Bilingual | null;
+  /** One practice, then how hard to push it. */
+  advice: Bilingual[];
   classic: Bilingual | null;
   question: Bilingual | null;
   details: ReplyDetails;

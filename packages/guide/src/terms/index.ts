@@ -1,3 +1,4 @@
 export * from './bazi';
 export * from './calendar';
 export * from './signs';
+export * from './format';

@@ -70,7 +70,7 @@ const explaining: Rule = (clues, last) => {
   return message.says('definition') || clues.move === 'compare' || last?.facet === 'define' ? 'define' : null;
 };
 
-const askingWhen: Rule = (clues) => cue('timing', clues);
+const askingWhen: Rule = (clues) => (clues.message.says('presentPeriod') ? null : cue('timing', clues));
 const growing: Rule = (clues) => cue('growth', clues);
 
 const relating: Rule = (clues) => {
@@ -110,6 +110,12 @@ const namingQuality: Rule = ({ trait, trouble, message }, last) => {
 };
 
 const lookingAhead: Rule = ({ message }) => (message.says('outlook') ? 'outlook' : null);
+
+/** "How is my daughter's schoolwork?" names a part of life and nothing more. */
+const askingAfterArea: Rule = ({ area, message }) => {
+  if (!area || !message.says('askingAfter') || message.says('elliptical')) return null;
+  return area === 'study' ? 'learning' : 'outlook';
+};
 
 const beingPolite: Rule = (clues) => {
   const asksMore = clues.message.says('asking') || clues.message.says('elliptical') || clues.move;
@@ -152,7 +158,7 @@ const straying: Rule = ({ message }) => (message.says('offTopic') ? 'unknown' : 
 // prettier-ignore
 const RULES: readonly Rule[] = [
   aboutTheGuide, aboutTheAnswer, choosingDays, explaining, askingWhen, growing, relating, straying, deciding, namingPeriod,
-  turningToArea, describing, namingQuality, lookingAhead, beingPolite, askingWhatToDo, askingAboutTheArt, weighing, carryingOn,
+  turningToArea, describing, namingQuality, lookingAhead, askingAfterArea, beingPolite, askingWhatToDo, askingAboutTheArt, weighing, carryingOn,
 ];
 
 export function facetOf(clues: Clues, last: Question | null): Facet | 'same' {

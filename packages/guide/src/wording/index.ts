@@ -1,1 +1,3 @@
 export * from './markdown';
+export * from './planForPrompt';
+export * from './writeReply';

@@ -1,7 +1,8 @@
 import type { Bilingual } from '@astrology/contract/primitives';
 import { epochDayOf, weekdayOf } from '@astrology/engine/civil';
 import type { JudgedDay } from '@astrology/engine/dates';
-import { TIER_NAMES, spiritsAgainst, spiritsFor, weekdayName } from '@astrology/guide/dates';
+import { TIER_NAMES, spiritsAgainst, spiritsFor } from '@astrology/guide/dates';
+import { weekdayName } from '@astrology/guide/terms';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,6 @@
 import { TABOOS_OF } from '@astrology/engine/dates';
-import { spiritName, weekdayName } from '@astrology/guide/dates';
+import { spiritName } from '@astrology/guide/dates';
+import { weekdayName } from '@astrology/guide/terms';
 import { labelOf } from '@astrology/guide/terms';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';

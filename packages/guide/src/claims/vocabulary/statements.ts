@@ -49,7 +49,7 @@ export const PINYIN = {
   stems: ['jia', 'yi', 'bing', 'ding', 'wu', 'ji', 'geng', 'xin', 'ren', 'gui'],
   branches: ['zi', 'chou', 'yin', 'mao', 'chen', 'si', 'wu', 'wei', 'shen', 'you', 'xu', 'hai'],
   /** These name a sign only inside a pillar. */
-  ambiguous: ['wu', 'yin', 'you'],
+  ordinaryWords: ['yin', 'you'],
 };
 
 export const OTHER_ANIMAL_NAMES = { 丑: 'buffalo', 卯: 'hare', 未: 'sheep, ram', 酉: 'chicken', 亥: 'boar' };
@@ -97,6 +97,7 @@ export const RELATIVE_YEARS = {
 };
 
 export const READER = 'you, your, yours, 你, 您, 你自己';
+export const EVERYONE = 'the two, both of you, 两人, 二人, 双方, 你们, 你俩';
 export const PRONOUNS = { male: 'he, him, his, 他', female: 'she, her, hers, 她' };
 
 export const KIN: [words: string, relationships: Relationship[], gender?: 'male' | 'female'][] = [

@@ -152,6 +152,7 @@ export const DIRECT_OFFICER: GodVoice = {
   },
   period: {
     theme: ['responsibility and recognition', '责任与认可'],
+    trial: ['duty and other people’s expectations', '责任与旁人的期待'],
     helpful: [
       'In such a stretch reliability gets seen, and arrangements that were informal tend to be made official.',
       '这种时候你的可靠容易被看见，原先没名没分的事，也容易定下来。',

@@ -155,6 +155,7 @@ export const DIRECT_RESOURCE: GodVoice = {
   },
   period: {
     theme: ['learning and support', '学习与得人扶持'],
+    trial: ['inertia and leaning on others', '依赖与迟迟不动'],
     helpful: [
       'In such a stretch help comes when asked for, and study or rest puts back what earlier times took out.',
       '这种时候你开口就容易有人帮，读书、休整都能把先前的消耗补回来。',

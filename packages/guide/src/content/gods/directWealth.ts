@@ -155,6 +155,7 @@ export const DIRECT_WEALTH: GodVoice = {
   },
   period: {
     theme: ['steady work and practical results', '踏实经营与实际收获'],
+    trial: ['workload and practical burdens', '事务缠身与现实负担'],
     helpful: [
       'In such a stretch effort turns into something you can point to, and ordinary routines pay their way.',
       '这种时候你下的功夫容易变成实在的成果，按部就班就有回报。',

@@ -155,6 +155,7 @@ export const EATING_GOD: GodVoice = {
   },
   period: {
     theme: ['creative work and enjoyment', '创作与享受生活'],
+    trial: ['drift and scattered energy', '精力分散与松懈'],
     helpful: [
       'In such a stretch your abilities come out without strain, and what you make~ for pleasure tends to find an audience.',
       '这种时候你的本事使得很顺，凭兴趣做的东西也容易有人欣赏。',

@@ -152,6 +152,7 @@ export const FRIEND: GodVoice = {
   },
   period: {
     theme: ['independence and peers', '自立与同伴'],
+    trial: ['going it alone and sharing fairly', '独自硬扛与分担不均'],
     helpful: [
       'In such a stretch it is easier to back yourself, and equals turn up who share the load.',
       '这种时候你更敢相信自己，身边也容易出现能分担的同路人。',

@@ -155,6 +155,7 @@ export const HURTING_OFFICER: GodVoice = {
   },
   period: {
     theme: ['speaking up and breaking routine', '表达与求变'],
+    trial: ['restlessness and sharp words', '心浮气躁与口舌'],
     helpful: [
       'In such a stretch your ideas get noticed, and leaving a stale routine is easier than usual.',
       '这种时候你的想法容易被看见，要跳出旧套路也比平时轻松。',

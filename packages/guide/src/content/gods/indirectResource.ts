@@ -155,6 +155,7 @@ export const INDIRECT_RESOURCE: GodVoice = {
   },
   period: {
     theme: ['reflection and specialist study', '沉思与钻研'],
+    trial: ['doubt and withdrawal', '多虑与闭门不出'],
     helpful: [
       'In such a stretch time alone is productive, and an unusual interest can turn into real expertise.',
       '这种时候独处很出东西，一个冷门的兴趣，可能被你钻成真本事。',

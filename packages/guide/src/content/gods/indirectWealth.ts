@@ -155,6 +155,7 @@ export const INDIRECT_WEALTH: GodVoice = {
   },
   period: {
     theme: ['openings and a wider circle', '机会与人脉'],
+    trial: ['too many openings at once', '摊子铺得太开'],
     helpful: [
       'In such a stretch chances arrive through people, and getting out of your usual round is rewarded.',
       '这种时候机会多从人身上来，你多出去走动就有收获。',

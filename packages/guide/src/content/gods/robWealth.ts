@@ -152,6 +152,7 @@ export const ROB_WEALTH: GodVoice = {
   },
   period: {
     theme: ['competition and alliances', '竞争与结盟'],
+    trial: ['rivalry and other people’s claims', '争强好胜与人情牵扯'],
     helpful: [
       'Such a stretch lends you^ nerve, and friends open doors that applications would not.',
       '这种时候你胆气足，靠朋友打开的门，比自己去敲的还多。',

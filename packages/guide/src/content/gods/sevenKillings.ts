@@ -154,7 +154,8 @@ export const SEVEN_KILLINGS: GodVoice = {
     ],
   },
   period: {
-    theme: ['pressure and decisive moves', '压力与决断'],
+    theme: ['challenge and decisive moves', '迎接挑战与当机立断'],
+    trial: ['pressure and deadlines', '压力与紧迫感'],
     helpful: [
       'In such a stretch a demanding task can be the making of you^, and authority goes to whoever steps forward.',
       '这种时候，一件棘手的事反而能成就你，谁敢站出来，担子和权力就归谁。',

@@ -18,6 +18,6 @@ export interface GodVoice {
   bond: Record<'needs' | 'quarrel' | 'approach' | 'opener', Line>;
   /** `practice` is addressed to the adult who asks. */
   child: Record<'core' | 'gift' | 'struggle' | 'support' | 'scene' | 'practice', Line>;
-  /** `theme` is a noun phrase; the rest suit past and future alike. */
-  period: Record<'theme' | 'helpful' | 'testing' | 'scene' | 'advice' | 'question', Line>;
+  /** `theme` is a noun phrase, and `trial` its name in a demanding time. The rest suit past and future alike. */
+  period: Record<'theme' | 'trial' | 'helpful' | 'testing' | 'scene' | 'advice' | 'question', Line>;
 }

@@ -124,7 +124,11 @@ export const CHINESE_KIN: Listing[] = [
   }),
   kin('brother', { owned: '兄弟' }),
   kin('sister', { owned: '姐妹,姊妹' }),
-  kin('sibling', { free: joined('我们,咱们', '兄妹,姐弟,兄弟姐妹'), noun: '兄弟姐妹,兄弟姊妹', owned: '手足' }, PLURAL),
+  kin(
+    'sibling',
+    { free: joined('我们,咱们', '兄妹,姐弟,兄弟姐妹'), noun: '兄弟姐妹,兄弟姊妹', owned: '手足' },
+    PLURAL,
+  ),
 
   kin('father.mother', { free: '奶奶,祖母,嫲嫲,阿嫲,阿奶,nainai,nai nai', owned: '奶' }),
   kin('father.father', { free: '爷爷,祖父,阿爷,yeye,ye ye', owned: '爷' }),

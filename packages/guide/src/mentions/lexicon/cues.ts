@@ -164,6 +164,12 @@ export const ELDER_AND_YOUNGER = /大的.{1,8}小的/;
 export const GENERAL_PLURAL_AFTER = opening(
   'at|in|of|on|who|are|were|have|do|dont|can|and|with|like|these|everywhere|always|never|tend',
 );
-export const ADDRESSING_THE_GUIDE = opening('', '(?:[大老]?[哥姐弟妹]|朋友|老板|宝宝|阿姨)们?[啊呀]?,?(?:[你您请]|麻烦|帮我[看算]|在吗)');
+export const ADDRESSING_THE_GUIDE = opening(
+  '',
+  '(?:[大老]?[哥姐弟妹]|朋友|老板|宝宝|阿姨)们?[啊呀]?,?(?:[你您请]|麻烦|帮我[看算]|在吗)',
+);
 /** A clause about people in general. */
-export const GENERALISING = holding('', '什么样的|哪种|哪类|哪些人|[男女]命|一般|通常|是不是都|古人|古代|俗话|老话|所谓');
+export const GENERALISING = holding(
+  '',
+  '什么样的|哪种|哪类|哪些人|[男女]命|一般|通常|是不是都|古人|古代|俗话|老话|所谓',
+);

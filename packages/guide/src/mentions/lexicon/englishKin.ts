@@ -62,7 +62,9 @@ export const ENGLISH_KIN: Listing[] = [
   ),
   ...['one, 1', 'two, 2', 'three, 3'].flatMap((numbers, at) =>
     Object.entries({ child: 'child, kid', son: 'son', daughter: 'daughter' }).map(([step, words]) =>
-      kin(step, { noun: joined(joined(words, 'number, no', ' '), numbers, ' ') }, { rank: at + 1 }))),
+      kin(step, { noun: joined(joined(words, 'number, no', ' '), numbers, ' ') }, { rank: at + 1 }),
+    ),
+  ),
   kin('son', { noun: 'son', owned: 'boy, lad, little man, little guy, ds' }),
   kin('daughter', { noun: 'daughter', owned: 'girl, lass, princess, dd, dotter' }),
   kin('son', { household: 'boys, lads' }, PLURAL),

@@ -60,7 +60,7 @@ export const TERM_OF_THE_ART = holding(
 );
 /** With a term of the art, these ask for knowledge and not about anyone. */
 export const ASKS_TO_LEARN = holding(
-  'how many|how (?:is|are|do you|do i)|why (?:is|are) there|comes? from|origins?|history|invented|teach me|learn|in general|generally|called|meaning of|meant by|what(?: is|s| are| \'s) the(?! [a-z ]*(?:next|current|strongest|weakest))|what [a-z ]+ (?:is|are|means?)(?= [,.]|$)',
+  "how many|how (?:is|are|do you|do i)|why (?:is|are) there|comes? from|origins?|history|invented|teach me|learn|in general|generally|called|meaning of|meant by|what(?: is|s| are| 's) the(?! [a-z ]*(?:next|current|strongest|weakest))|what [a-z ]+ (?:is|are|means?)(?= [,.]|$)",
   '怎么(?:算|排|看|来|分|定|起|理解|判断)|如何(?:算|排|看|理解|判断|计算)|有哪些|有几|多少[个种]|指的?是?什么|意思|含义|由来|起源|发明|一般|通常|解释一下|介绍|科普|到底是(?:什么|啥)',
 );
 

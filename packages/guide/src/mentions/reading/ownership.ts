@@ -33,7 +33,8 @@ export function ownershipOf(passage: Passage, term: Term): Ownership {
   )
     return 'nobody';
   if (/^(?:all|both)$/.test(passage.wordAt(term.from)) && term.traits.count) return 'mine';
-  if (before === '' && cue.ADDRESSING_THE_GUIDE.test(passage.between(term.from, term.to + 3))) return 'nobody';
+  if (before === '' && cue.ADDRESSING_THE_GUIDE.test(passage.between(term.from, term.to + 3)))
+    return 'nobody';
   if (cue.GENERALISING.test(before) && !before.includes('我')) return 'nobody';
   const isSingledOut = Boolean(
     term.traits.count ?? term.traits.rank ?? term.traits.seniority ?? term.traits.other,

@@ -21,6 +21,8 @@ export const SIGNALS = {
   theArt: `bazi, ba zi, zi wei, ziwei, qi men, qimen, feng shui, i ching, yin and yang, five elements, ten gods, stem*, branch*, pillar*, palace*, star, stars, hexagram*, zodiac, solar term*, lunar, almanac, tai sui, astrology, day master, liu bowen`,
   possession: `(do i|does sb|have i|has sb) (have|got), (what|where|which) (is|are) (my|sb|mine), in (my|sb) chart, am i (a|an|one)`,
   outlook: `luck, lucky, unlucky, fortune*, outlook, forecast, future, ahead, in store, coming [up]$, going on, horoscope, prospects, (my|sb) year, (this|current) (phase|period|stage|chapter), lately, these days, right now, at the moment, (going|gone|goes) wrong, (watch|look) out for, rough patch, (my|sb) own year, year (like|look*)`,
+  askingAfter: `how (is|are|s) (my|his|her|their|sb)`,
+  presentPeriod: `(decade|cycle|pillar|period|phase|stage) (am i|is sb) [currently|now] in`,
   askingHow: `how (do|can|should) (i|we), what (do|can|should|could) (i|we) do, help, advice, tips, any ideas, what now`,
   askingWhether: `am i, is sb, are (we|they), why, do i, does sb, who is, which of, would you (say|call)`,
   asking: `^[so|but|ok|and] (what|how|why|when|which|who|where|can|could|does|is there|any)`,

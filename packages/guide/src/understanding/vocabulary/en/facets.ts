@@ -12,7 +12,7 @@ const GOOD =
 export const SMALL_TALK = {
   recall: `what (did|have|were) (we|i|you) ~ (talk*|discuss*|ask*|cover*|suggest*), (do you|you) remember, remind me what, where (were we|did we leave), (our|the) (last|previous) (chat|conversation), you (tell|told|say|said) ~ last time`,
   identity: `who are you, what are you [anyway|exactly|then]$, who am i (talking|speaking), are you (a|an|real|human|ai|chatgpt|liu|really), your name, who (made|built|created|trained) you, introduce yourself`,
-  abilities: `what (can|do) you (do|help|offer), what (can|should) i ask [you]$, how (do i use|can you help), ^help$, what ~ ~ questions can`,
+  abilities: `what (can|do) you (do|help|offer), what (can|should) i ask [you]$, how (do i use|can you help), what ~ ~ questions can`,
   doubt: `(does|do|can) (this|bazi|astrology|any of this) [stuff] [really|actually|even] work$, is (this|bazi|astrology|any of this|it all) ~ (real|true|accurate|scientific|legit|reliable|nonsense|scam|superstition|made up|rubbish|bullshit), (believe|trust) [in] (you|this|astrology|bazi|any of this), barnum, cold reading, pseudoscience, how (accurate|reliable), scientific (basis|evidence)`,
 };
 
@@ -67,7 +67,7 @@ export const CUES = {
     asParent: `${KIND_OF} (a parent|parent|mother|father|mum|mom|dad), as a (parent|mother|father|mum|mom|dad), parenting style, (${IS}|be|make) a * (parent|mother|father|mum|mom|dad)`,
     asChild: `${KIND_OF} (child|kid|son|daughter|teen*|baby|boy|girl), as a (child|kid|son|daughter|teen*)`,
     asFriend: `${KIND_OF} friend, as a friend, (in|with) (friendships|friends)$`,
-    inLove: `(like|${IS}|behave|act) ~ in (love|a relationship|relationships|romance|marriage), ${KIND_OF} (partner|lover|husband|wife|boyfriend|girlfriend), as a (partner|lover|husband|wife), love (language|style), attachment style, (show|express)* (love|affection), fall* for`,
+    inLove: `(like|${IS}|behave|act) ~ in (love|a relationship|relationships|romance|marriage), ${KIND_OF} (partner|lover|husband|wife|boyfriend|girlfriend) (${IS}|(would|will|do|does) (i|sb) (be|make)), as a (partner|lover|husband|wife), love (language|style), attachment style, (show|express)* (love|affection), fall* for`,
     atWork: `(like|${IS}|behave|act) (at work|in a team|in the office|to work with|in meetings), (work|working|leadership|management) style, ${KIND_OF} (boss|leader|manager|colleague|worker|employee) (${IS}|would), as a (boss|leader|manager|colleague), team player`,
     withMoney: `spender, saver, (like|good|bad|careful|${IS}) with money, (attitude to|relationship with) money, stingy, frugal`,
     stress: `under (stress|pressure), when ~ (stressed|angry|upset|tired|cornered|overwhelmed|hurt|criticised|criticized), (handle*|react*|respond*|cope*|deal*|take) [to|with] (stress|pressure|conflict|criticism|change|setbacks|failure), in a crisis, things go wrong, (stresses|triggers|drains|sets) (me|sb)`,
