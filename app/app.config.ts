@@ -55,7 +55,7 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
   ],
   // The web build leaves this empty and calls the address that served it.
-  extra: { backendUrl: process.env.BACKEND_URL },
+  extra: { backendUrl: process.env.BACKEND_URL as string | undefined },
 };
 
 export default config;

@@ -29,3 +29,6 @@ export function formatRecency(timestamp: string, language: Language): string {
     moment.isSame(dayjs(), 'year') ? 'dayAndMonth' : 'date',
   );
 }
+
+export const latestFirst = <Dated extends { createdAt: string }>(records: readonly Dated[]): Dated[] =>
+  [...records].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));

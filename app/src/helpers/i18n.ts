@@ -21,4 +21,10 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const useLanguage = (): Language => (useTranslation().i18n.language === 'zh' ? 'zh' : 'en');
+export const currentLanguage = (): Language => (i18n.language === 'zh' ? 'zh' : 'en');
+
+/** Also redraws its component when the language changes. */
+export function useLanguage(): Language {
+  useTranslation();
+  return currentLanguage();
+}

@@ -46,9 +46,12 @@ export type RootScreens = {
   Day: { date: CivilDate };
   DateSelection: Partial<Omit<DatePick, 'id' | 'results'>>;
   DateResults: { pickId: string } | { query: Omit<DatePick, 'id' | 'results'> };
-  MultiReading: { readingId?: string; conversationId?: string; question?: string; personId?: string };
-  Compatibility: { resultId?: string; personId?: string };
+  MultiReading: { conversationId?: string; question?: string; personId?: string };
+  MultiResult: { readingId: string };
+  Compatibility: { personId?: string };
+  CompatibilityResult: { resultId: string };
   Rectification: { personId?: string };
+  HourCandidates: { personId: string };
   Reader: ReaderTarget;
 };
 

@@ -11,6 +11,7 @@ import { birthMoment, castBazi } from '@astrology/engine/bazi';
 import { solarMomentAt, type Locality, type SolarMoment } from '@astrology/engine/time';
 import { castQuestion, solarStampOf, type CastRequest } from '@astrology/guide/systems';
 import { computed, makeObservable } from 'mobx';
+import { latestFirst } from '../helpers/dates';
 import { newId } from '../helpers/newId';
 import { loadZiwei } from '../services/charts/loadZiwei';
 import { perAccount } from './account';
@@ -74,9 +75,7 @@ export class ChartStore {
   notesOn(chartId: string): Note[] | null {
     const { isLoaded, list } = this.records.notes;
     if (!isLoaded) return null;
-    return list
-      .filter((note) => note.chartId === chartId)
-      .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
+    return latestFirst(list.filter((note) => note.chartId === chartId));
   }
 
   saveNote(chartId: string, body: string, editedFrom?: Note): Promise<void> {

@@ -2,6 +2,7 @@ import type { User } from '@astrology/contract/account';
 import type { AxiosInstance } from 'axios';
 import { untracked } from 'mobx';
 import { createApi, type Backend } from '../helpers/http/api';
+import { RequestFailure } from '../helpers/http/failure';
 import { createStream, type PostStream } from '../helpers/http/stream';
 import { localBilling } from '../services/billing/localBilling';
 import { openAccountData, type AccountData } from './accountData';
@@ -34,6 +35,17 @@ export function perAccount<Store extends object>(make: StoreOf<Store>): StoreOf<
       );
     return stores.get(make) as Store;
   };
+}
+
+export function requireConnection({ connection }: Pick<Account, 'connection'>): void {
+  if (!connection.isOnline) throw new RequestFailure('offline');
+}
+
+/** Posts once the records that the request may name have reached the server. */
+export async function postSynced(account: Account, path: string, body: object): Promise<unknown> {
+  requireConnection(account);
+  await account.sync.flush();
+  return (await account.api.post<unknown>(path, body)).data;
 }
 
 export async function openAccount(

@@ -3,11 +3,13 @@ import { chartAttachmentSchema, chartFocusSchema } from './chart';
 import { dateFactsSchema, isLongRange } from './dates';
 import { quoteSchema } from './library';
 import type { PremiumFeature } from './plans';
+import { readingAttachmentSchema, readingFocusSchema } from './readings';
 
 /** What a question points at besides people. It is small, and stays with the question for its follow-ups. */
 export const focusSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('quote'), quote: quoteSchema }),
   chartFocusSchema,
+  readingFocusSchema,
 ]);
 export type Focus = z.infer<typeof focusSchema>;
 
@@ -18,6 +20,7 @@ export const attachmentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('quote'), quote: quoteSchema }),
   z.object({ kind: z.literal('dates'), facts: dateFactsSchema }),
   chartAttachmentSchema,
+  readingAttachmentSchema,
 ]);
 export type Attachment = z.infer<typeof attachmentSchema>;
 

@@ -20,7 +20,7 @@ const ziweiPalaceSchema = z.object({
   decadeFrom: z.int().min(1).max(120),
 });
 
-const ziweiChartSchema = z.object({
+export const ziweiChartSchema = z.object({
   gender: z.enum(GENDERS),
   lunarYear: z
     .int()

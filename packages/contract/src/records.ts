@@ -1,11 +1,13 @@
 import type { z } from 'zod';
 import { chartSchema, noteSchema } from './chart';
+import { compatibilitySchema } from './compatibility';
 import { conversationSchema, messageSchema } from './conversation';
 import { datePickSchema } from './dates';
 import { highlightSchema } from './library';
 import { memorySchema } from './memory';
 import { personSchema } from './person';
-import { compatibilitySchema, lifeEventSchema, multiReadingSchema } from './readings';
+import { multiReadingSchema } from './readings';
+import { lifeEventSchema, rectificationSchema } from './rectification';
 
 const SCHEMAS = {
   people: personSchema,
@@ -18,6 +20,7 @@ const SCHEMAS = {
   messages: messageSchema,
   readings: multiReadingSchema,
   compatibility: compatibilitySchema,
+  rectifications: rectificationSchema,
   memories: memorySchema,
 };
 
@@ -117,6 +120,13 @@ export const COLLECTIONS: Record<CollectionName, Collection> = {
     writer: 'server',
     limit: 5000,
     links: [removedWith('people', 'personAId'), removedWith('people', 'personBId')],
+  },
+  rectifications: {
+    path: '/rectifications',
+    writer: 'server',
+    limit: 5000,
+    links: [removedWith('people', 'personId')],
+    parent: 'personId',
   },
   memories: {
     path: '/memories',

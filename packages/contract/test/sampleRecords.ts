@@ -1,3 +1,4 @@
+import { DIMENSIONS } from '@astrology/engine/compatibility';
 import { castBazi } from '@astrology/engine/bazi';
 import { schemaOf, type CollectionName, type RecordOf } from '../src/records';
 
@@ -101,8 +102,13 @@ const SAMPLES: { [Name in CollectionName]: RecordOf<Name> } = {
     conversationId: 'conversation',
     question: 'Should we move?',
     personId: 'person',
-    systems: [{ system: 'bazi', chartId: 'chart', status: 'done', summary: 'A steady year.' }],
+    systems: [
+      { system: 'bazi', chartId: 'chart', status: 'done', verdict: 'mixed', summary: 'A steady year.' },
+    ],
     synthesis: null,
+    askedOn: '2027-01-06',
+    language: 'en',
+    createdAt: AT,
   },
   compatibility: {
     id: 'match',
@@ -110,11 +116,17 @@ const SAMPLES: { [Name in CollectionName]: RecordOf<Name> } = {
     personBId: 'self',
     summary: 'Steady.',
     createdAt: AT,
-    dimensions: Array.from({ length: 8 }, (_, index) => ({
-      key: `dimension${index}`,
-      score: 60,
-      text: 'Even.',
-    })),
+    isRomantic: false,
+    overall: 60,
+    dimensions: DIMENSIONS.map((key) => ({ key, score: 60, text: 'Even.' })),
+  },
+  rectifications: {
+    id: 'rectification',
+    personId: 'person',
+    birthDate: '1962-03-08',
+    events: [1985, 1992, 2001].map((year) => ({ year, type: 'move' as const })),
+    candidates: [{ hour: '辰', fit: 0, support: [] }],
+    createdAt: AT,
   },
   memories: {
     id: 'memory',

@@ -1,5 +1,5 @@
 import type { ChatEvent } from '@astrology/contract/chat';
-import type { EventStream } from './eventStream';
+import type { EventStream } from '../http/eventStream';
 
 /** A reply being written. It outlives the connection that asked for it, and a retry can join it. */
 export class LiveReply {

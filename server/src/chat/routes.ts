@@ -3,7 +3,7 @@ import { idSchema } from '@astrology/contract/primitives';
 import { z } from 'zod';
 import type { Routes } from '../context';
 import { connectModel } from '../model/languageModel';
-import { openEventStream } from './eventStream';
+import { openEventStream } from '../http/eventStream';
 import { Guide } from './Guide';
 
 const questionParams = z.object({ id: idSchema });

@@ -1,6 +1,7 @@
 import type { ChatRequest } from '@astrology/contract/chat';
 import type { Reply, ReplyDetails } from '@astrology/contract/reply';
 import { wordDates } from '@astrology/guide/dates';
+import { wordReading } from '@astrology/guide/readings';
 import { wordChart } from '@astrology/guide/systems/reply';
 
 /** The reply of the feature that an attachment comes from. Null leaves the question to the general writer. */
@@ -11,6 +12,8 @@ export function specialistReply(question: ChatRequest & { history: ReplyDetails[
       return wordDates(attachment.facts, question);
     case 'chart':
       return wordChart(attachment, question);
+    case 'reading':
+      return wordReading(attachment, question);
     default:
       return null;
   }

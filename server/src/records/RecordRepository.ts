@@ -1,7 +1,14 @@
 import type { Database } from '../db/tables';
+import { ApiError } from '../http/errors';
 import { Ledger } from './Ledger';
 import { RecordReader } from './RecordReader';
 import { RecordWriter } from './RecordWriter';
+
+/** A write gives nothing back when deletion has beaten it. */
+export function unlessGone<Stored>(stored: Stored | null | undefined): Stored {
+  if (!stored) throw new ApiError('gone', 'This record, or the one it belongs to, has been deleted');
+  return stored;
+}
 
 /** One account's records. Each write is a transaction of its own, unless several share one through `transact`. */
 export class OwnedRecords extends RecordReader {

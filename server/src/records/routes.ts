@@ -19,7 +19,7 @@ import {
 import { z } from 'zod';
 import type { Routes } from '../context';
 import { ApiError } from '../http/errors';
-import { RecordRepository, type OwnedRecords } from './RecordRepository';
+import { RecordRepository, unlessGone, type OwnedRecords } from './RecordRepository';
 
 const LIST_LENGTH = 2000;
 
@@ -46,8 +46,7 @@ async function write(
     const isRepeat = writeId !== undefined && !(await writer.claim(writeId));
     return isRepeat ? writer.get(name, record.id) : writer.put(name, record, baseVersion);
   });
-  if (!stored) throw new ApiError('gone', 'This record, or the one it belongs to, has been deleted');
-  return stored;
+  return unlessGone(stored);
 }
 
 function addReadAndDelete(app: App, repository: RecordRepository, name: CollectionName): void {

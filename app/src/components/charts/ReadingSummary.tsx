@@ -7,7 +7,7 @@ import { Row } from '../layouts/Row';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
-const LOOKS = {
+export const OUTLOOK_ICONS = {
   favourable: { name: 'trending-up', tone: 'good' },
   mixed: { name: 'minus', tone: 'caution' },
   unfavourable: { name: 'trending-down', tone: 'danger' },
@@ -20,8 +20,8 @@ export function ReadingSummary({ reading }: { reading: ChartReading }): ReactEle
   return (
     <>
       <Row>
-        <Icon {...LOOKS[verdict]} />
-        <AppText size="heading" tone={LOOKS[verdict].tone}>
+        <Icon {...OUTLOOK_ICONS[verdict]} />
+        <AppText size="heading" tone={OUTLOOK_ICONS[verdict].tone}>
           {OUTLOOK_NAMES[verdict][language]}
         </AppText>
       </Row>

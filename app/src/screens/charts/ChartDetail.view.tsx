@@ -33,9 +33,11 @@ export function ChartDetailView({ chart, chartId, action, notes }: ChartDetailVi
     label: t(`detail.${value}`),
   }));
   const ask = (item: ChartItem | null): void =>
-    navigation.navigate('Conversation', {
+    navigation.push('Conversation', {
       opening: {
         draft: questionAbout(item)[language],
+        personIds: personId ? [personId] : [],
+        focus: { kind: 'chart', chartId, personId, system, item },
       },
     });
   return (

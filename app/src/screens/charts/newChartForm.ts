@@ -41,6 +41,16 @@ const numberSchema = typedSchema(
   () => i18n.t('charts:form.needsNumber'),
 );
 
+/** What every cast needs. */
+export const castFields = (): { question: z.ZodString; place: z.ZodType<Place, Place | null> } => ({
+  question: z
+    .string()
+    .trim()
+    .min(1, i18n.t('charts:form.needsQuestion'))
+    .max(QUESTION_LENGTH, i18n.t('charts:form.longQuestion', { limit: QUESTION_LENGTH })),
+  place: z.custom<Place>(Boolean, i18n.t('charts:form.needsPlace')),
+});
+
 /** Only the fields that the chosen system shows are checked. */
 export function orderSchemaFor({ system, method }: NewChartForm): z.ZodType<ChartOrder, NewChartForm> {
   const order = isNatalSystem(system)
@@ -48,13 +58,8 @@ export function orderSchemaFor({ system, method }: NewChartForm): z.ZodType<Char
     : z.object({
         system: z.literal(system),
         method: z.literal(method),
-        question: z
-          .string()
-          .trim()
-          .min(1, i18n.t('charts:form.needsQuestion'))
-          .max(QUESTION_LENGTH, i18n.t('charts:form.longQuestion', { limit: QUESTION_LENGTH })),
         numbers: z.array(numberSchema),
-        place: z.custom<Place>(Boolean, i18n.t('charts:form.needsPlace')),
+        ...castFields(),
       });
   return z
     .transform((form: NewChartForm): unknown => ({

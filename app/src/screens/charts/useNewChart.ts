@@ -1,14 +1,13 @@
 import { isNatalSystem, type Chart, type ChartSystem } from '@astrology/contract/chart';
 import type { Person, Place } from '@astrology/contract/person';
-import { YARROW_BYTES } from '@astrology/engine/hexagram';
-import { METHODS_OF, type CastSource } from '@astrology/guide/systems';
+import { METHODS_OF } from '@astrology/guide/systems';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { getRandomValues } from 'expo-crypto';
 import { useEffect, type ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../navigation/guards/useDiscardGuard';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
+import { drawStalks } from '../../services/charts/drawStalks';
 import { preloadZiwei } from '../../services/charts/loadZiwei';
 import { hapticSuccess } from '../../services/device/haptics';
 import { useAppStores } from '../../store/AppStoresProvider';
@@ -39,11 +38,7 @@ function fulfil(order: ChartOrder, account: Account): Promise<Chart> {
   if ('personId' in order) return chartsOf(account).saveNatal(order.system, person);
 
   const { method, numbers, ...cast } = order;
-  // Unlike getRandomBytes, getRandomValues never falls back to Math.random.
-  const source: CastSource =
-    method === 'yarrow'
-      ? { method, randomBytes: getRandomValues(new Uint8Array(YARROW_BYTES)) }
-      : { method, numbers };
+  const source = method === 'yarrow' ? drawStalks() : { method, numbers };
   return chartsOf(account).saveCast({ ...cast, source, gender: person.gender });
 }
 

@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import type { ThreadStore } from '../../store/chat/ThreadStore';
 import { ComposerBar } from './components/ComposerBar';
 import { ConversationMenu } from './components/ConversationMenu';
+import { ReadingLinks } from './components/ReadingLinks';
 import { ThreadList } from './components/ThreadList';
 import type { Composer } from './useComposer';
 
@@ -42,6 +43,7 @@ export const ConversationView = observer(function ConversationView({
         </>
       }
     >
+      <ReadingLinks conversationId={thread.id} />
       <ThreadList thread={thread} onAsk={composer.ask} onRetry={composer.retry} onEdit={composer.edit} />
       <ComposerBar thread={thread} composer={composer} />
       {composer.hasHelp && (

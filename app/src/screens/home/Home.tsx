@@ -12,6 +12,7 @@ import { archiveOf } from '../../store/ArchiveStore';
 import { useAccountStore } from '../../store/useAccount';
 import { SyncBanner } from '../sync/SyncBanner';
 import { QuickActions } from './components/QuickActions';
+import { RecentConversations } from './components/RecentConversations';
 import { TodayCard } from './components/TodayCard';
 import { useQuickActions } from './useQuickActions';
 
@@ -55,6 +56,7 @@ export const Home = observer(function Home() {
           onPress={() => navigation.navigate('Archive')}
         />
       </Card>
+      <RecentConversations />
     </Screen>
   );
 });

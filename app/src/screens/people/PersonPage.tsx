@@ -15,6 +15,7 @@ import { archiveOf } from '../../store/ArchiveStore';
 import { useAccountStore } from '../../store/useAccount';
 import { SyncMark } from '../sync/SyncMark';
 import { BirthCard } from './components/BirthCard';
+import { PersonLinks } from './components/PersonLinks';
 import { PillarsCard } from './components/PillarsCard';
 
 function DeletePerson({ person }: { person: Person }): ReactElement {
@@ -88,6 +89,7 @@ export const PersonPage = observer(function PersonPage() {
       >
         <PillarsCard pillars={castBazi(person).pillars} />
       </Section>
+      <PersonLinks person={person} />
       {!person.isSelf && <DeletePerson person={person} />}
     </Screen>
   );

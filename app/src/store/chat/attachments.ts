@@ -4,6 +4,7 @@ import { dateFactsFor } from '@astrology/guide/dates';
 import type { Account } from '../account';
 import { chartAttachment } from '../chartAttachment';
 import { currentPlaceOf } from '../CurrentPlaceStore';
+import { multiReadingsOf } from '../readings/MultiReadingStore';
 
 /** The facts that another feature adds to a question. They are worked out afresh for each send and retry. */
 export async function attachmentFor(
@@ -25,5 +26,7 @@ export async function attachmentFor(
       return focus;
     case 'chart':
       return chartAttachment(focus, account);
+    case 'reading':
+      return multiReadingsOf(account).attachmentFor(focus.readingId);
   }
 }

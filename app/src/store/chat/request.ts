@@ -4,7 +4,7 @@ import type { Exchange } from '@astrology/contract/conversation';
 import type { Topic, Turn } from '@astrology/contract/turn';
 import { understandTurn } from '@astrology/guide/understanding';
 import { localToday } from '../../helpers/dates';
-import { i18n } from '../../helpers/i18n';
+import { currentLanguage } from '../../helpers/i18n';
 import type { Account } from '../account';
 import { archiveOf } from '../ArchiveStore';
 import { attachmentFor } from './attachments';
@@ -36,7 +36,7 @@ export async function requestFor(
     attached,
     people: archive.people,
     previous: last?.question.turn ?? null,
-    language: i18n.language === 'zh' ? 'zh' : 'en',
+    language: currentLanguage(),
   });
   const sent = new Set([archive.self?.id, ...attached, ...turn.subjects]);
   const people = archive.people.filter((person) => sent.has(person.id)).map(factsOf);

@@ -14,6 +14,7 @@ export class AccountRecords {
   readonly conversations: RecordSet<'conversations'>;
   readonly readings: RecordShelf<'readings'>;
   readonly compatibility: RecordShelf<'compatibility'>;
+  readonly rectifications: RecordShelf<'rectifications'>;
   readonly memories: RecordShelf<'memories'>;
   private readonly threads = new Map<string | null, RecordShelf<'messages'>>();
 
@@ -29,6 +30,7 @@ export class AccountRecords {
     this.conversations = set('conversations');
     this.readings = set('readings');
     this.compatibility = set('compatibility');
+    this.rectifications = set('rectifications');
     this.memories = set('memories');
   }
 

@@ -1,6 +1,6 @@
 import { elementInRole, elementOf, roleOf, type Element, type ElementRole } from '../ganzhi';
 import { signsOf, sustains } from './forces';
-import { TOKEN_SHARE, carriersOf, facesOf, isRooted, isShown, shareOfRole, type Survey } from './survey';
+import { carriersOf, facesOf, isRooted, isShown, shareOfRole, type Survey } from './survey';
 import type { Closeness, Fault, Following, Stance, Strength, UsefulGod } from './types';
 
 type Remedies = readonly [ElementRole, ...ElementRole[]];

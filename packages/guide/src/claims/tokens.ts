@@ -60,7 +60,7 @@ export function tokensOf(sentence: string, lexicon: Lexicon, attention: Attentio
       continue;
     }
     if (meaning.kind === 'person') {
-      const wasOpen = attention.named.length === 0;
+      const wasOpen = attention.named.length === 0 && !tokens.some(({ kind }) => kind === 'person');
       attend(attention, meaning);
       // "As a Yin Metal day master, you…": until someone is named, a sentence is about whoever it names first.
       if (wasOpen) for (const token of tokens) token.owners = attention.owners;

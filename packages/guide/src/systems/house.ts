@@ -3,7 +3,7 @@ import type { LuoshuNumber } from '@astrology/engine/divination';
 import { MOUNTAINS, palaceOfMountain, timelinessOf } from '@astrology/engine/fengshui';
 import type { HousePalace, HousePattern, Mountain, Timeliness } from '@astrology/engine/fengshui';
 import { DIRECTION_NAMES, flyingStarTerm, housePatternTerm } from './lexicon';
-import { en, say, zh } from './sentence';
+import { en, say, zh } from '../sentence';
 
 const TIMELINESS: Record<Timeliness, Bilingual> = {
   ruling: { en: 'at its height', zh: '当旺' },

@@ -12,7 +12,7 @@ import {
   liurenTerm,
   palaceTerm,
 } from './lexicon';
-import { en, say, sign, zh } from './sentence';
+import { en, say, sign, zh } from '../sentence';
 
 export const BAZI_PLACE_NAMES: Record<BaziPlace, Bilingual> = {
   ...POSITION_NAMES,

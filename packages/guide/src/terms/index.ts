@@ -1,4 +1,5 @@
 export * from './bazi';
 export * from './calendar';
-export * from './signs';
+export * from './dimensions';
 export * from './format';
+export * from './signs';

@@ -1,6 +1,6 @@
 import type { Bilingual, Language } from '@astrology/contract/primitives';
 import { animalOf, branchOf, elementOf, isStem, isYang, stemOf } from '@astrology/engine/ganzhi';
-import type { Animal, Element, Pillar, Sign } from '@astrology/engine/ganzhi';
+import type { Animal, Branch, Element, Pillar, Sign } from '@astrology/engine/ganzhi';
 
 export const ELEMENT_NAMES: Record<Element, Bilingual> = {
   wood: { en: 'Wood', zh: '木' },
@@ -40,3 +40,6 @@ export function pillarName(pillar: Pillar): Bilingual {
     zh: pillar,
   };
 }
+
+export const hourName = (branch: Branch, language: Language): string =>
+  language === 'zh' ? `${branch}时` : `${signName(branch).en} hour`;

@@ -1,1 +1,2 @@
 export * from './understandTurn';
+export { languageOf } from './message';

@@ -26,7 +26,7 @@ function replaceSpans(text: string, spans: readonly MentionSpan[], replacement: 
 }
 
 /** Either language borrows nouns from the other, so the small words of grammar decide. */
-function languageOf(text: string): Language | null {
+export function languageOf(text: string): Language | null {
   const count = (pattern: RegExp): number => text.replace(LANGUAGE_NEUTRAL, '').match(pattern)?.length ?? 0;
   if (!hasHan(text)) return count(/[a-z]/gi) > 0 ? 'en' : null;
   const english = count(

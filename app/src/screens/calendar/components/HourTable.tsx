@@ -1,7 +1,9 @@
 import type { Place } from '@astrology/contract/person';
 import type { AlmanacDay } from '@astrology/engine/almanac';
 import { clockSpanOf, judgeHours } from '@astrology/engine/dates';
-import { HOUR_NOTES, hourName, pathGodName } from '@astrology/guide/dates';
+import { branchOf } from '@astrology/engine/ganzhi';
+import { HOUR_NOTES, pathGodName } from '@astrology/guide/dates';
+import { hourName } from '@astrology/guide/terms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TIER_LOOKS } from '../../../components/calendar/TierBadge';
@@ -26,7 +28,7 @@ export function HourTable({ day, place }: { day: AlmanacDay; place: Place | null
           return (
             <ListRow
               key={pillar}
-              title={`${from}–${to}  ${hourName(pillar, language)}`}
+              title={`${from}–${to}  ${hourName(branchOf(pillar), language)}`}
               detail={notes.map((note) => note[language]).join(t('separator'))}
               leading={<AppText serif>{pillar}</AppText>}
               trailing={

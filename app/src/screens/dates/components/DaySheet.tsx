@@ -5,7 +5,7 @@ import { Row } from '../../../components/layouts/Row';
 import { Pill } from '../../../components/ui/Pill';
 import { formatDate } from '../../../helpers/dates';
 import { useLanguage } from '../../../helpers/i18n';
-import { reasonsFor } from '../../../services/dates/report';
+import { reasonsFor } from '../sharing/report';
 import { VerdictSheet } from '../../calendar/components/VerdictSheet';
 import type { DateResultsState } from '../useDateResults';
 import { BestHours } from './BestHours';

@@ -11,7 +11,7 @@ import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { formatDate } from '../../../helpers/dates';
 import { useLanguage } from '../../../helpers/i18n';
-import { reasonsFor } from '../../../services/dates/report';
+import { reasonsFor } from '../sharing/report';
 import { LunarLine } from '../../calendar/components/VerdictSheet';
 import type { DateResultsState } from '../useDateResults';
 import { ShortlistPill } from './ShortlistPill';

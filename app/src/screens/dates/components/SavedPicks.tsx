@@ -11,7 +11,7 @@ import { IconAction } from '../../../components/ui/IconAction';
 import { ListRow } from '../../../components/ui/ListRow';
 import { useLanguage } from '../../../helpers/i18n';
 import { useAppNavigation } from '../../../navigation/routes';
-import { headingOf, spanOf } from '../../../services/dates/report';
+import { headingOf, spanOf } from '../sharing/report';
 import { useAppStores } from '../../../store/AppStoresProvider';
 import { archiveOf } from '../../../store/ArchiveStore';
 import { useAccount } from '../../../store/useAccount';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { useLanguage } from '../../../helpers/i18n';
-import { spanOf } from '../../../services/dates/report';
+import { spanOf } from '../sharing/report';
 import type { DateSearch } from '../../../store/DateSearch';
 
 export const SearchSummary = observer(function SearchSummary({ search }: { search: DateSearch }) {

@@ -1,4 +1,4 @@
-import { evenText, hasHan } from '../../text';
+import { evenText } from '../../text';
 import type { Span } from '../types';
 
 /** A Latin word, a Chinese character or a mark, folded for comparison but placed in the text as typed. */

@@ -14,7 +14,7 @@ import {
 import { glossaryEntry } from '../../glossary';
 import { ELEMENT_NAMES, baziTermName } from '../../terms';
 import { BAZI_PLACE_NAMES } from '../items';
-import { en, onlyIf, say, sign, signActsOn, signAs, zh } from '../sentence';
+import { en, onlyIf, say, sign, signActsOn, signAs, zh } from '../../sentence';
 import { IS_VOID, fromGlossary, type Explanation } from './explanation';
 
 const PLACES: Record<BaziPlace, Bilingual> = {

@@ -2,7 +2,7 @@ import type { Cast } from '@astrology/contract/boards';
 import type { CastSystem } from '@astrology/contract/chart';
 import type { Bilingual } from '@astrology/contract/primitives';
 import { PILLAR_POSITIONS, branchOf, stemOf, type PillarPosition } from '@astrology/engine/ganzhi';
-import { say, sign, signActsOn, signAs } from '../sentence';
+import { say, sign, signActsOn, signAs } from '../../sentence';
 import { fromGlossary, type Explanation } from './explanation';
 
 const BACKGROUND = say(

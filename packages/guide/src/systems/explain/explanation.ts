@@ -1,7 +1,7 @@
 import type { ChartItem } from '@astrology/contract/chart';
 import type { Bilingual } from '@astrology/contract/primitives';
 import { glossaryEntry } from '../../glossary';
-import { en, say, zh } from '../sentence';
+import { en, say, zh } from '../../sentence';
 
 export interface Explanation {
   item: ChartItem;

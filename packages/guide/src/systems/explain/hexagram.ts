@@ -6,7 +6,7 @@ import { castMeihua, figureOf, halfOfLine, isInPlace, partnerLine } from '@astro
 import type { Figure, Hexagram, LineValue } from '@astrology/engine/hexagram';
 import { HEXAGRAM_ROLES, figureTerm, hexagramTerm, lineTerm, lineValueTerm, trigramTerm } from '../lexicon';
 import { wordYarrowRule } from '../reading/hexagram';
-import { actsOn, en, onlyIf, say, standsFor, tells, zh } from '../sentence';
+import { actsOn, en, onlyIf, say, standsFor, tells, zh } from '../../sentence';
 import type { Explanation } from './explanation';
 
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];

@@ -2,7 +2,7 @@ import type { PayloadOf } from '@astrology/contract/chart';
 import { JINKOU_POSITIONS, castJinkou } from '@astrology/engine/jinkou';
 import { generalTerm, jinkouTerm } from '../lexicon';
 import { wordPositions } from '../reading/jinkou';
-import { en, onlyIf, say, standsFor, zh } from '../sentence';
+import { en, onlyIf, say, standsFor, zh } from '../../sentence';
 import { fromGlossary, type Explanation } from './explanation';
 
 export function explainJinkou(cast: PayloadOf<'jinkou'>): Explanation[] {

@@ -5,7 +5,7 @@ import { BRANCHES, cyclic, stemOf, type Branch, type Sign } from '@astrology/eng
 import { castLiuren, type LiurenBoard } from '@astrology/engine/liuren';
 import { generalTerm, liurenTerm, relativeTerm } from '../lexicon';
 import { askerStem } from '../reading/liuren';
-import { en, onlyIf, say, sign, signActsOn, signAs, standsFor, zh } from '../sentence';
+import { en, onlyIf, say, sign, signActsOn, signAs, standsFor, zh } from '../../sentence';
 import { IS_VOID, fromGlossary, type Explanation } from './explanation';
 
 const LESSONS = [

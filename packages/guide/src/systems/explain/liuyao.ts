@@ -4,7 +4,7 @@ import { branchOf, branchesClash, cyclic, type FourPillars, type Pillar } from '
 import { castLiuyao, type LiuyaoLine } from '@astrology/engine/hexagram';
 import { judgeLiuyao } from '@astrology/engine/judgement';
 import { generalTerm, relativeTerm } from '../lexicon';
-import { en, onlyIf, say, sign, signActsOn, signAs, zh } from '../sentence';
+import { en, onlyIf, say, sign, signActsOn, signAs, zh } from '../../sentence';
 import { IS_VOID, type Explanation } from './explanation';
 import { describeLine, explainHexagrams } from './hexagram';
 

@@ -6,7 +6,7 @@ import { castQimen, type QimenBoard, type QimenPalace } from '@astrology/engine/
 import { ELEMENT_NAMES } from '../../terms';
 import { luoshuPalaceName } from '../items';
 import { DIRECTION_NAMES, qimenTerm, trigramTerm } from '../lexicon';
-import { actsOn, en, onlyIf, say, sign, signActsOn, signAs, standsFor, zh } from '../sentence';
+import { actsOn, en, onlyIf, say, sign, signActsOn, signAs, standsFor, zh } from '../../sentence';
 import { IS_VOID, fromGlossary, type Explanation } from './explanation';
 
 function wordRole({ number }: QimenPalace, { askerPalace, matterPalace }: QimenJudgement): Bilingual[] {

@@ -11,7 +11,7 @@ import {
 import type { ZiweiChart, ZiweiPalace, ZiweiStar } from '@astrology/engine/ziwei';
 import { palaceTerm, ziweiTerm } from '../lexicon';
 import { BORROWED_STARS, wordTransformation } from '../reading/ziwei';
-import { en, onlyIf, pillar, say, standsFor, zh } from '../sentence';
+import { en, onlyIf, pillar, say, standsFor, zh } from '../../sentence';
 import type { Explanation } from './explanation';
 
 function wordStar({ name, brightness }: ZiweiStar): Bilingual {

@@ -7,7 +7,7 @@ import { elementInRole } from '@astrology/engine/ganzhi';
 import { judgeBazi, type BaziFactor } from '@astrology/engine/judgement';
 import { ELEMENT_NAMES, ROLE_NAMES } from '../../terms';
 import { MATTER_NAMES } from '../lexicon';
-import { en, onlyIf, pillar, say, sign, zh } from '../sentence';
+import { en, onlyIf, pillar, say, sign, zh } from '../../sentence';
 import { wordJudgement, type ChartReading } from './verdict';
 
 function wordFactor({ kind, subject, points }: BaziFactor): Bilingual {

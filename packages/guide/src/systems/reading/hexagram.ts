@@ -4,7 +4,7 @@ import { TRIGRAM_ELEMENTS, type Trigram } from '@astrology/engine/divination';
 import { castMeihua, figureOf, rulingLineOf, type Figure } from '@astrology/engine/hexagram';
 import { judgeMeihua, judgeYarrow, type MeihuaFactor, type YarrowFactor } from '@astrology/engine/judgement';
 import { HEXAGRAM_ROLES, figureTerm, hexagramTerm, lineTerm, trigramTerm } from '../lexicon';
-import { actsOn, en, say, tells, zh } from '../sentence';
+import { actsOn, en, say, tells, zh } from '../../sentence';
 import { wordJudgement, type ChartReading } from './verdict';
 
 const STAGES: Record<MeihuaFactor['kind'], Bilingual> = {

@@ -3,7 +3,7 @@ import type { Bilingual } from '@astrology/contract/primitives';
 import { castJinkou, type JinkouBoard, type JinkouPosition } from '@astrology/engine/jinkou';
 import { judgeJinkou } from '@astrology/engine/judgement';
 import { generalTerm, jinkouTerm } from '../lexicon';
-import { en, say, signActsOn, standsFor, tells, zh } from '../sentence';
+import { en, say, signActsOn, standsFor, tells, zh } from '../../sentence';
 import { wordJudgement, type ChartReading } from './verdict';
 
 export const wordPositions = (

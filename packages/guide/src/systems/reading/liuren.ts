@@ -4,7 +4,7 @@ import { stemOf, type Stem } from '@astrology/engine/ganzhi';
 import { judgeLiuren, type LiurenFactor } from '@astrology/engine/judgement';
 import { castLiuren } from '@astrology/engine/liuren';
 import { MATTER_NAMES, generalTerm, liurenTerm, relativeTerm } from '../lexicon';
-import { en, say, sign, signActsOn, signAs, zh } from '../sentence';
+import { en, say, sign, signActsOn, signAs, zh } from '../../sentence';
 import { wordJudgement, type ChartReading } from './verdict';
 
 export const askerStem = (stem: Stem): Bilingual => signAs('the asker’s stem', '日干', stem);

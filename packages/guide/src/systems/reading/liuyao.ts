@@ -4,7 +4,7 @@ import { branchOf, cyclic, type Branch } from '@astrology/engine/ganzhi';
 import { castLiuyao } from '@astrology/engine/hexagram';
 import { judgeLiuyao, type LiuyaoFactor } from '@astrology/engine/judgement';
 import { MATTER_NAMES, hexagramTerm, lineTerm, relativeTerm } from '../lexicon';
-import { en, say, sign, signActsOn, signAs, tells, zh } from '../sentence';
+import { en, say, sign, signActsOn, signAs, tells, zh } from '../../sentence';
 import { wordJudgement, type ChartReading } from './verdict';
 
 const USE = { en: 'the use line', zh: '用神' };

@@ -4,7 +4,7 @@ import { isStem } from '@astrology/engine/ganzhi';
 import { judgeQimen, type QimenFactor, type QimenSymbol } from '@astrology/engine/judgement';
 import { luoshuPalaceName } from '../items';
 import { MATTER_NAMES, qimenTerm } from '../lexicon';
-import { en, say, sign, zh, type Named } from '../sentence';
+import { en, say, sign, zh, type Named } from '../../sentence';
 import { wordJudgement, type ChartReading } from './verdict';
 
 const named = (symbol: QimenSymbol): Named => (isStem(symbol) ? sign(symbol) : qimenTerm(symbol));

@@ -11,7 +11,7 @@ import {
   type ZiweiStarName,
 } from '@astrology/engine/ziwei';
 import { MATTER_NAMES, palaceTerm, ziweiTerm } from '../lexicon';
-import { en, onlyIf, pillar, say, standsFor, zh } from '../sentence';
+import { en, onlyIf, pillar, say, standsFor, zh } from '../../sentence';
 import { wordJudgement, type ChartReading } from './verdict';
 
 /** Null when that year leaves the star as it is. */

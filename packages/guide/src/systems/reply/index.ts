@@ -9,7 +9,7 @@ import { explainItems } from '../explain';
 import type { Explanation } from '../explain/explanation';
 import { focusName, questionAbout } from '../items';
 import { readChart, type ChartReading } from '../reading';
-import { say } from '../sentence';
+import { markdownOf, say, type Passage } from '../../sentence';
 import * as passages from './passages';
 import { angleOf, isSameItem, itemNamedIn, pointsAtChart, type Angle } from './request';
 
@@ -74,7 +74,7 @@ function chooseSubject(
     : null;
 }
 
-function answer({ angle, item }: Subject, reading: ChartReading, system: ChartSystem): passages.Passage {
+function answer({ angle, item }: Subject, reading: ChartReading, system: ChartSystem): Passage {
   switch (angle) {
     case 'overall':
       return item ? passages.itemPassage(item) : passages.overallPassage(reading);
@@ -90,7 +90,7 @@ function answer({ angle, item }: Subject, reading: ChartReading, system: ChartSy
 }
 
 /** Terms and method can still be taught, but nothing is said of how the matter stands. */
-function decline({ angle, item }: Subject, referral: Referral, system: ChartSystem): passages.Passage {
+function decline({ angle, item }: Subject, referral: Referral, system: ChartSystem): Passage {
   if (referral === 'crisis') return [say(CRISIS_HELP.en.body, CRISIS_HELP.zh.body)];
   const lesson = angle === 'method' ? passages.methodPassage(system) : [];
   return [...(item ? passages.definitionPassage(item) : lesson), REFERRAL_LINES[referral]];
@@ -128,10 +128,7 @@ export function wordChart(attachment: ChartAttachment, question: ChartQuestion):
       : answer(subject, reading, chart.system);
   const label = focusName({ system: chart.system, item: subject.item?.item ?? null })[language];
   return {
-    text: passage
-      .map((block) => block[language])
-      .filter(Boolean)
-      .join('\n\n'),
+    text: markdownOf(passage, language),
     details: {
       followUps: followUpsAfter(subject, items, 'verdict' in reading, language),
       evidence: [{ label, chartId: focus.chartId ?? undefined, personId: focus.personId ?? undefined }],

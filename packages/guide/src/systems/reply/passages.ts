@@ -5,14 +5,11 @@ import { fromGlossary, type Explanation } from '../explain/explanation';
 import { itemName } from '../items';
 import { OUTLOOK_NAMES, SCHOOLS, SYSTEM_NAMES } from '../lexicon';
 import { withSign, type ChartReading } from '../reading';
-import { en, say, zh } from '../sentence';
-
-/** Blocks of Markdown. */
-export type Passage = Bilingual[];
+import { bold, bullets, en, paragraph, say, zh, type Passage } from '../../sentence';
 
 const LEADING_FACTORS = 3;
 
-const ADVICE: Record<Outlook, Bilingual> = {
+export const ADVICE: Record<Outlook, Bilingual> = {
   favourable: say(
     'Choose one concrete step and take it this week. A good sign is a reason to begin, and no reason to skip your usual checks.',
     '挑一件具体的小事，这周就动手。盘面顺是起步的理由，该核实的仍要核实。',
@@ -26,16 +23,6 @@ const ADVICE: Record<Outlook, Bilingual> = {
     '先别急着定下来。把你隐约担心的那个障碍说清楚，再找了解情况的人商量。',
   ),
 };
-
-const paragraph = (sentences: Bilingual[]): Bilingual => ({
-  en: sentences.map((sentence) => sentence.en).join(' '),
-  zh: sentences.map((sentence) => sentence.zh).join(''),
-});
-const bullets = (sentences: Bilingual[]): Bilingual => ({
-  en: sentences.map((sentence) => `- ${sentence.en}`).join('\n'),
-  zh: sentences.map((sentence) => `- ${sentence.zh}`).join('\n'),
-});
-const bold = (text: Bilingual): Bilingual => ({ en: `**${text.en}**`, zh: `**${text.zh}**` });
 
 export const definitionPassage = ({ item, what }: Explanation): Passage => [
   bold(itemName(item)),

@@ -2,8 +2,8 @@ import type { Language } from '@astrology/contract/primitives';
 import { addDays } from '@astrology/engine/civil';
 import { getRandomValues, randomUUID } from 'expo-crypto';
 import { ICalCalendar, ICalEventStatus, type ICalEventData } from 'ical-generator';
-import { i18n } from '../../helpers/i18n';
-import type { DateSearch } from '../../store/DateSearch';
+import { i18n } from '../../../helpers/i18n';
+import type { DateSearch } from '../../../store/DateSearch';
 import { dayLines, headingOf } from './report';
 
 // ical-generator calls the global `crypto.randomUUID`, which Hermes does not have.

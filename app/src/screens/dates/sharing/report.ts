@@ -10,9 +10,9 @@ import {
   withSource,
 } from '@astrology/guide/dates';
 import type { ExplainedReason } from '@astrology/guide/dates';
-import { formatDate } from '../../helpers/dates';
-import { i18n } from '../../helpers/i18n';
-import type { DateSearch } from '../../store/DateSearch';
+import { formatDate } from '../../../helpers/dates';
+import { i18n } from '../../../helpers/i18n';
+import type { DateSearch } from '../../../store/DateSearch';
 
 export const reasonsFor = (
   { purpose, people }: DateSearch,

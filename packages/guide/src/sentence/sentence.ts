@@ -1,10 +1,12 @@
 import type { Bilingual, Language } from '@astrology/contract/primitives';
 import { elementOf, roleOf } from '@astrology/engine/ganzhi';
 import type { Element, ElementRole, Pillar, Sign } from '@astrology/engine/ganzhi';
-import { ELEMENT_NAMES, labelOf, pillarName, signName } from '../terms';
-import type { Term } from './lexicon';
+import { ELEMENT_NAMES, labelOf, listOf, pillarName, signName } from '../terms';
 
-export type Named = Pick<Term, 'name'>;
+export interface Named {
+  name: Bilingual;
+}
+type Explained = Named & { meaning: Bilingual };
 /** What a sentence can hold: plain text, a phrase in both languages, a term shown by its label, or a list. */
 export type Slot = string | number | Bilingual | Named | Slot[];
 
@@ -12,8 +14,7 @@ function fill(slot: Slot, language: Language): string {
   if (typeof slot !== 'object') return String(slot);
   if (!Array.isArray(slot)) return 'name' in slot ? labelOf(slot.name, language) : slot[language];
   const items = slot.map((item) => fill(item, language));
-  if (language === 'zh') return items.join('、');
-  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+  return language === 'zh' ? items.join('、') : listOf(items, language);
 }
 
 const template =
@@ -33,9 +34,9 @@ export const say = (english: string, chinese: string): Bilingual => ({
 export const sign = (of: Sign): Named => ({ name: signName(of) });
 export const pillar = (of: Pillar): Named => ({ name: pillarName(of) });
 
-export const standsFor = (term: Term): Bilingual =>
+export const standsFor = (term: Explained): Bilingual =>
   say(en`${term} stands for ${term.meaning}.`, zh`${term}主${term.meaning}。`);
-export const tells = (term: Term): Bilingual =>
+export const tells = (term: Explained): Bilingual =>
   say(en`${term}: ${term.meaning}.`, zh`${term}：${term.meaning}。`);
 
 export const onlyIf = (holds: boolean, sentence: Bilingual): Bilingual[] => (holds ? [sentence] : []);

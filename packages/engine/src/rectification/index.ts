@@ -1,0 +1,3 @@
+export * from './clockTimes';
+export * from './rank';
+export * from './ties';

@@ -1,0 +1,3 @@
+export * from './compatibility';
+export * from './reply';
+export * from './synthesis';
