@@ -1,4 +1,4 @@
-const ES_MODULES = '@noble|mobx|markdown-it-cjk-friendly|get-east-asian-width';
+const ES_MODULES = '@noble|mobx|p-map|markdown-it-cjk-friendly|get-east-asian-width';
 
 function project(platform) {
   const [packages, ...others] = require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns;

@@ -7,7 +7,7 @@ import { createAccount } from '../support/signIn';
 /** The built server, as `npm start` runs it. */
 async function serve(DATA_DIR: string, PORT = '0') {
   const server = spawn(process.execPath, ['dist/server.js'], {
-    env: { DATA_DIR, PORT },
+    env: { DATA_DIR, PORT, LIBRARY_IMPORT: 'off' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(server, 'exit');

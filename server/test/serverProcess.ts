@@ -17,7 +17,7 @@ export const runServerCommand = (args: string[], env: NodeJS.ProcessEnv): string
 /** The server as its own process on a free loopback port, with no settings but `env`. */
 export async function spawnServer(env: NodeJS.ProcessEnv, entry = FROM_SOURCE): Promise<ServerProcess> {
   const child = spawn(process.execPath, entry, {
-    env: { PORT: '0', ...env },
+    env: { PORT: '0', LIBRARY_IMPORT: 'off', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

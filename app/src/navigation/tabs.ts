@@ -14,12 +14,10 @@ interface TabEntry {
   screens: ScreenTable;
 }
 
-const ALL_TABS: TabEntry[] = [
+export const TAB_TABLE: TabEntry[] = [
   { name: 'HomeTab', label: 'home', icon: 'home', screens: HOME_STACK },
   { name: 'GuideTab', label: 'chat', icon: 'message-circle', screens: CHAT_STACK },
   { name: 'ChartsTab', label: 'charts', icon: 'grid', screens: CHARTS_STACK },
   { name: 'CalendarTab', label: 'calendar', icon: 'calendar', screens: CALENDAR_STACK },
   { name: 'LibraryTab', label: 'library', icon: 'book-open', screens: LIBRARY_STACK },
 ];
-
-export const TAB_TABLE = ALL_TABS.filter(({ screens }) => Object.keys(screens).length > 0);

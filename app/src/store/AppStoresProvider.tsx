@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { asGuest, createApi } from '../helpers/http/api';
 import { backendUrl } from '../services/device/backendUrl';
+import { CatalogueStore } from './library/CatalogueStore';
 import { ConnectionStore } from './ConnectionStore';
 import { NoticeStore } from './NoticeStore';
 import { PreferenceStore } from './PreferenceStore';
@@ -10,6 +11,7 @@ import { SessionStore } from './SessionStore';
 export interface AppStores {
   /** For public routes: it sends no token. */
   api: AxiosInstance;
+  catalogue: CatalogueStore;
   connection: ConnectionStore;
   notices: NoticeStore;
   preferences: PreferenceStore;
@@ -25,7 +27,14 @@ function startStores(): AppStores {
   const preferences = new PreferenceStore();
   const session = new SessionStore({ baseUrl, api, connection });
   void preferences.load();
-  return { api, connection, notices: new NoticeStore(), preferences, session };
+  return {
+    api,
+    catalogue: new CatalogueStore(api),
+    connection,
+    notices: new NoticeStore(),
+    preferences,
+    session,
+  };
 }
 
 export function AppStoresProvider({ children }: PropsWithChildren): ReactElement {

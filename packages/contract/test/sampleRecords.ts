@@ -52,6 +52,7 @@ const SAMPLES: { [Name in CollectionName]: RecordOf<Name> } = {
   highlights: {
     id: 'highlight',
     workId: 'work',
+    edition: 'original',
     chapter: 0,
     start: 0,
     end: 3,

@@ -1,20 +1,19 @@
 import type { PersonFacts } from '@astrology/contract/bazi';
 import type { ChatRequest } from '@astrology/contract/chat';
 import type { Exchange } from '@astrology/contract/conversation';
-import type { Bilingual, Language } from '@astrology/contract/primitives';
+import type { Language } from '@astrology/contract/primitives';
 import { luckCycleOn } from '@astrology/engine/bazi';
 import { fourPillarsAt } from '@astrology/engine/calendar';
 import { CHINA_OFFSET_MS, ageOn, wallTimeOf, type CivilDate } from '@astrology/engine/civil';
 import { stemOf } from '@astrology/engine/ganzhi';
 import { labelOf, signName } from '@astrology/guide/terms';
 import { planForPrompt } from '@astrology/guide/wording';
-import type { PromptMessage } from '../model/languageModel';
+import { LANGUAGE_NAMES, type PromptMessage } from '../model/languageModel';
 import type { Draft } from './draft';
 import type { Past } from './exchange';
 
 const HISTORY_CHARACTERS = 6000;
 const MEMORIES = 8;
-const LANGUAGE_NAMES: Bilingual = { en: 'English', zh: 'Simplified Chinese' };
 
 const instructions = (language: Language): string =>
   `You are a guide to Chinese metaphysics, modelled on the tradition attributed to Liu Bowen (刘伯温, 1311-1375). \

@@ -1,6 +1,7 @@
 import type { ChatRequest } from '@astrology/contract/chat';
 import type { Reply, ReplyDetails } from '@astrology/contract/reply';
 import { wordDates } from '@astrology/guide/dates';
+import { wordQuote } from '@astrology/guide/library/reply';
 import { wordReading } from '@astrology/guide/readings';
 import { wordChart } from '@astrology/guide/systems/reply';
 
@@ -14,6 +15,8 @@ export function specialistReply(question: ChatRequest & { history: ReplyDetails[
       return wordChart(attachment, question);
     case 'reading':
       return wordReading(attachment, question);
+    case 'quote':
+      return wordQuote(attachment.quote, question);
     default:
       return null;
   }

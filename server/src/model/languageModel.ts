@@ -6,6 +6,8 @@ const MOST_TOKENS = 2048;
 /** How long the model may send no text, before its first word or between two. */
 const PATIENCE_MS = 30_000;
 
+export const LANGUAGE_NAMES = { en: 'English', zh: 'Simplified Chinese' };
+
 export interface PromptMessage {
   role: 'system' | 'user' | 'assistant';
   content: string;

@@ -12,6 +12,9 @@ export const SCREEN_CONTENT: ViewStyle = {
   gap: SPACE.lg,
 };
 
+/** The same, for a list of cards. */
+export const CARD_LIST: ViewStyle = { ...SCREEN_CONTENT, gap: SPACE.sm };
+
 interface ScreenProps extends PropsWithChildren, Partial<ScreenHeaderProps> {
   /** False when the child is a list that scrolls itself. */
   scrolls?: boolean;

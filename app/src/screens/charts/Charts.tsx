@@ -8,7 +8,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { ChartRow } from '../../components/charts/ChartRow';
 import { useChartWords } from '../../components/charts/useChartWords';
 import { SearchBox } from '../../components/form/SearchBox';
-import { SCREEN_CONTENT, Screen } from '../../components/layouts/Screen';
+import { CARD_LIST, Screen } from '../../components/layouts/Screen';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconAction } from '../../components/ui/IconAction';
@@ -62,7 +62,7 @@ export const Charts = observer(function Charts() {
         {...usePullToRefresh()}
         data={shown}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[SCREEN_CONTENT, styles.tight]}
+        contentContainerStyle={CARD_LIST}
         ListHeaderComponent={
           <View style={styles.tight}>
             <SearchBox label={t('list.search')} value={query} onChange={setQuery} />

@@ -4,26 +4,27 @@ import type { Vault } from './Vault';
 
 const FOLDER = 'state/';
 
-/** Small encrypted state that stays on this device, such as drafts. Calls take effect in the order made. */
+/** Encrypted state that stays on this device, such as drafts. Calls take effect in the order made. */
 export class AccountCache {
   private readonly turns = new Mutex();
 
-  constructor(private readonly vault: Vault) {}
+  constructor(
+    private readonly vault: Vault,
+    private readonly store = vault.small,
+  ) {}
 
   /** Undefined if the value is absent, damaged or no longer fits the schema. */
   async get<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
-    const sealed = await this.turns.runExclusive(() => this.vault.small.read(FOLDER + key));
+    const sealed = await this.turns.runExclusive(() => this.store.read(FOLDER + key));
     return schema.safeParse(await this.vault.unseal(sealed)).data;
   }
 
   set(key: string, value: unknown): Promise<void> {
-    return this.turns.runExclusive(async () =>
-      this.vault.small.write(FOLDER + key, await this.vault.seal(value)),
-    );
+    return this.turns.runExclusive(async () => this.store.write(FOLDER + key, await this.vault.seal(value)));
   }
 
   remove(key: string): Promise<void> {
-    return this.turns.runExclusive(() => this.vault.small.remove(FOLDER + key));
+    return this.turns.runExclusive(() => this.store.remove(FOLDER + key));
   }
 
   async keys(prefix: string): Promise<string[]> {

@@ -12,6 +12,8 @@ import { Synchronizer } from './Synchronizer';
 
 export interface AccountData {
   cache: AccountCache;
+  /** The same, for what is too large for the small store. */
+  files: Omit<AccountCache, 'keys'>;
   records: AccountRecords;
   sync: Synchronizer;
   close: () => void;
@@ -45,5 +47,11 @@ export async function openRecords({
     client.close();
     vault.close();
   };
-  return { cache: new AccountCache(vault), records, sync, close };
+  return {
+    cache: new AccountCache(vault),
+    files: new AccountCache(vault, vault.files),
+    records,
+    sync,
+    close,
+  };
 }

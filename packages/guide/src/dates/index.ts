@@ -2,6 +2,5 @@ export * from './explain';
 export * from './facts';
 export * from './hours';
 export * from './names';
-export * from './passages';
 export * from './reply';
 export * from './summary';

@@ -1,13 +1,8 @@
-import type { Citation } from '@astrology/contract/library';
+import type { CitedPassage } from '@astrology/contract/library';
 import type { Bilingual } from '@astrology/contract/primitives';
 
-export interface DatePassage {
-  /** The phrase is spelt as the 四库全书 text spells it, variant characters included. */
-  citation: Citation;
-  commentary: Bilingual;
-}
-
-const passage = (chapterTitle: string, phrase: string, commentary: Bilingual): DatePassage => ({
+/** The phrase is spelt as the 四库全书 text spells it, variant characters included. */
+const passage = (chapterTitle: string, phrase: string, commentary: Bilingual): CitedPassage => ({
   citation: { workId: 'xie-ji-bian-fang-shu', chapterTitle, phrase },
   commentary,
 });

@@ -1,6 +1,6 @@
 import { foldText, hasHan } from '../text';
 import { ALIASES } from './aliases';
-import { GLOSSARY } from './entries';
+import { GLOSSARY, glossaryEntry, type GlossaryEntry } from './entries';
 
 const TERMS = new Map(
   GLOSSARY.flatMap(({ name }) =>
@@ -26,3 +26,6 @@ export function findTerms(text: string, { everyday = false } = {}): string[] {
   const matches = [...foldText(text).matchAll(everyday ? ANY_TERM : JARGON)];
   return [...new Set(matches.flatMap(([whole, english]) => TERMS.get(english ?? whole) ?? []))];
 }
+
+export const entriesIn = (text: string): GlossaryEntry[] =>
+  findTerms(text).flatMap((term) => glossaryEntry(term) ?? []);

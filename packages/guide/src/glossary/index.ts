@@ -1,2 +1,2 @@
 export { glossaryEntry, type GlossaryEntry } from './entries';
-export { findTerms } from './find';
+export { entriesIn, findTerms } from './find';

@@ -2,7 +2,7 @@ import type { CivilDate } from '@astrology/engine/civil';
 import { TEN_GODS, cyclic, roleOfGod, type TenGod } from '@astrology/engine/ganzhi';
 import { FACTS, METHOD, YEAR_START, YEAR_START_REASONS } from '../../content/facts';
 import { GODS } from '../../content/gods';
-import { findTerms, glossaryEntry, type GlossaryEntry } from '../../glossary';
+import { entriesIn, glossaryEntry, type GlossaryEntry } from '../../glossary';
 import { godLabel, labelled } from '../names';
 import { onlyIf, type Outline } from '../outline';
 import { phrase, type Phrase, type Slots } from '../phrase';
@@ -32,9 +32,7 @@ export function definitionOutline(terms: readonly string[]): Outline {
     return { kind: 'unplaced', stance: 'unknown', verdict: phrase(FACTS.unknownTerm), followUps: [] };
 
   const gods = terms.flatMap((term) => TEN_GODS.filter((god) => god === term));
-  const related = entries
-    .flatMap(({ definition }) => findTerms(definition.en))
-    .flatMap((term) => glossaryEntry(term) ?? []);
+  const related = entries.flatMap(({ definition }) => entriesIn(definition.en));
   return {
     stance: 'define',
     verdict,

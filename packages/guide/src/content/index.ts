@@ -1,2 +1,0 @@
-export { CLASSIC_IDEAS } from './classics';
-export type { ClassicIdea } from './classics/idea';
