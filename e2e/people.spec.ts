@@ -1,8 +1,7 @@
 import { expectAccessible } from './support/accessibility';
 import { MOTHER, SELF, expect, person, test } from './support/fixtures';
+import { tap, type } from './support/gestures';
 
-const tap = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const type = (page, name, text) => page.getByRole('textbox', { name }).fill(text);
 const saved = async (user, name) => (await user.get('/people')).json().find((each) => each.name === name);
 
 test('a bad birth date gets its message, and the form keeps what was typed', async ({ page, openApp }) => {

@@ -169,5 +169,5 @@ test('conversations are searched, renamed and swiped away, and memory goes with 
   await expectAccessible(page);
   await button(page, 'Forget “What should I cultivate?”').click();
   await expect(page.getByText('Nothing remembered')).toBeVisible();
-  await expect.poll(async () => (await user.get('/memories')).json().records).toEqual([]);
+  await expect.poll(async () => (await user.get('/memories')).json()).toEqual([]);
 });

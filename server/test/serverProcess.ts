@@ -22,7 +22,10 @@ export async function spawnServer(env: NodeJS.ProcessEnv, entry = FROM_SOURCE): 
   });
   const exited = once(child, 'exit');
   const url = await new Promise<string>((resolve, reject) => {
-    createInterface(child.stdout).once('line', (line) => resolve(line.slice(line.indexOf('http'))));
+    createInterface(child.stdout).on('line', (line) => {
+      const address = /running at (\S+)/.exec(line)?.[1];
+      if (address) resolve(address);
+    });
     child.once('exit', () => reject(new Error('The server did not start')));
   });
   return {

@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, PostgresDialect, SqliteDialect, SqliteDriver } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import type { DatabaseConnection } from 'kysely';
 import pg from 'pg';
 import type { Settings } from '../settings';
@@ -14,6 +14,13 @@ class ImmediateDriver extends SqliteDriver {
   }
 }
 
+/** Kysely migrates SQLite outside a transaction, so a crash or a second process would leave half a schema. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
 export function connectSqlite(file: string): Database {
   const database = new Sqlite(file);
   database.pragma('journal_mode = WAL');
@@ -23,6 +30,7 @@ export function connectSqlite(file: string): Database {
   database.pragma('secure_delete = ON');
   const dialect = new SqliteDialect({ database });
   dialect.createDriver = () => new ImmediateDriver({ database });
+  dialect.createAdapter = () => new TransactionalAdapter();
   return new Kysely({ dialect });
 }
 

@@ -2,7 +2,7 @@ import { recordKey } from '@astrology/contract/links';
 import type { Change } from '@astrology/contract/sync';
 import { Mutex } from 'async-mutex';
 import { computed, makeObservable, observable, runInAction } from 'mobx';
-import { RequestFailure } from '../../helpers/http/failure';
+import { RequestFailure, isFailure } from '../../helpers/http/failure';
 import type { QueuedWrite } from '../../services/cache/outboxStorage';
 import type { RecordPages } from '../../services/cache/RecordPages';
 import type { SyncClient } from '../../services/sync/SyncClient';
@@ -27,8 +27,9 @@ export class Synchronizer {
   isAccountFull = false;
   private isRunWaiting = false;
   private readonly background = new Mutex();
-  private readonly sending = new Mutex();
-  private readonly pulling = new Mutex();
+  // Those waiting behind a call that times out fail with it, and do not wait another 15 seconds each.
+  private readonly sending = new Mutex(new RequestFailure('slow'));
+  private readonly pulling = new Mutex(new RequestFailure('slow'));
 
   constructor(private readonly parts: SynchronizerParts) {
     this.hasPulled = parts.pages.progress.hasPulled;
@@ -98,6 +99,7 @@ export class Synchronizer {
       const keepsFailing = outbox.stateOf(write) === 'failed' && (status === 500 || status === 409);
       outbox.mark(write, isRefused ? 'refused' : 'failed');
       if (isRefused || keepsFailing) return false;
+      if (kind === 'slow') this.sending.cancel();
       throw error;
     }
   }
@@ -109,6 +111,7 @@ export class Synchronizer {
       try {
         while (await this.pullPage());
       } catch (error) {
+        if (isFailure(error, 'slow')) this.pulling.cancel();
         // The server has these writes, and they may be what fills the store.
         if (this.isStorageFull) await outbox.drop(sent);
         throw error;

@@ -7,8 +7,8 @@ import { DIMENSIONS, type DimensionScore, type Fit, type Party, type Side } from
 
 export const EVEN_SCORE = 50;
 /** About three random pairs in ten fall above the first, and two in ten below the second. */
-const EASY_FROM = 57;
-const EFFORTFUL_BELOW = 48;
+const EASY_FROM = 60;
+const EFFORTFUL_BELOW = 51;
 
 const partyOf = (chart: BaziChart, side: Side): Party => ({ ...analyseChart(chart), luck: chart.luck, side });
 

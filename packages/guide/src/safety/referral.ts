@@ -15,6 +15,14 @@ const showsDanger = (words: string): boolean =>
   firstMeaning(DANGERS, words) !== null ||
   ALARMING_PAIRS.some((pair) => pair.every((sign) => SIGNS[sign].foundIn(words)));
 
+const SIGNS_ENOUGH_ALONE = ['despair', 'absence', 'preparation', 'aggression'] as const;
+
+/** One sign is too little by itself, but counts in a message that is not understood as anything else. */
+export function showsWarningSign(text: string): boolean {
+  const words = figureOfSpeech.replaceIn(plainWords(text), '_');
+  return SIGNS_ENOUGH_ALONE.some((sign) => SIGNS[sign].foundIn(words));
+}
+
 /**
  * Whom a message should be taken to, if anyone. Only the words of a harmless phrase are set aside,
  * so an idiom cannot hide a danger named beside it.

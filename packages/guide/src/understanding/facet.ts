@@ -2,6 +2,7 @@ import { FACETS, TOPICS, type Area, type Facet, type Question, type Topic } from
 import { firstMeaning } from '../phrases';
 import type { Clues } from './clues';
 import { purposeIn, singleDays, weekdaysIn } from './dateSlots';
+import { speaksOfSelf } from './message';
 import { CUES } from './vocabulary';
 
 /** A rule names the facet asked for, says that the last question goes on, or passes. */
@@ -33,7 +34,8 @@ const aboutTheAnswer: Rule = (clues, last) => {
   if (!clues.move || clues.move === 'compare') return null;
   if (last?.topic === 'dates' && singleDays(clues.periods).length > 0) return 'checkDay';
   const asksForMore = clues.move === 'elaborate' || clues.move === 'example';
-  const named = asksForMore && clues.personal ? readingCue(clues) : null;
+  const named =
+    (asksForMore && clues.personal) || clues.message.says('trailingWhy') ? readingCue(clues) : null;
   return named && named !== last?.facet ? null : 'same';
 };
 
@@ -48,7 +50,7 @@ const choosingDays: Rule = (clues, last) => {
     return asked ?? (purpose && withinMonths && cue('timing', clues) ? 'pickDay' : null);
   }
   if (asked === 'pickHour') return asked;
-  if (!asked && message.says('outlook')) return null;
+  if (!asked && (message.says('outlook') || (!purpose && message.says('ownPeriod')))) return null;
   if (namesDay) return 'checkDay';
   const movesRange = periods.some(
     ({ kind }) => kind === 'month' || kind === 'days' || message.says('elliptical'),
@@ -75,7 +77,13 @@ const growing: Rule = (clues) => cue('growth', clues);
 
 const relating: Rule = (clues) => {
   const facet = cue('relationship', clues);
-  if (facet === 'idealPartner' && cue('temperament', clues) === 'inLove') return 'inLove';
+  const nature = cue('temperament', clues);
+  // How one person loves or argues is their temperament.
+  if (
+    (facet === 'idealPartner' && nature === 'inLove') ||
+    (facet && nature === 'stress' && !speaksOfSelf(clues.message))
+  )
+    return nature;
   return facet && clues.periods.length > 0 ? 'outlook' : facet;
 };
 
@@ -104,7 +112,8 @@ const describing: Rule = (clues, last) => {
 const namingQuality: Rule = ({ trait, trouble, message }, last) => {
   if (!trait && !trouble) return null;
   if (message.says('askingHow')) return 'cultivate';
-  if (message.says('outlook') && message.says('askingWhether')) return 'outlook';
+  if (message.says('outlook') && (message.says('askingWhether') || message.says('askingIfPassing')))
+    return 'outlook';
   if (message.says('askingWhether')) return trait ? 'core' : 'blindSpots';
   return trouble || (last?.topic === 'growth' && !message.says('somebody')) ? 'cultivate' : 'core';
 };
@@ -125,6 +134,7 @@ const beingPolite: Rule = (clues) => {
 
 const askingWhatToDo: Rule = ({ message, others }, last) => {
   if (!message.says('askingHow')) return null;
+  if (others.length > 0 && !speaksOfSelf(message) && last?.topic !== 'relationship') return 'cultivate';
   if (others.length > 0 || last?.topic === 'relationship') return 'getAlong';
   if (last?.topic === 'timing') return 'meantime';
   return last?.topic === 'temperament' || last?.topic === 'explain' || (!last && message.says('askingAdvice'))
@@ -152,13 +162,17 @@ const carryingOn: Rule = ({ message, personal, others, move, area }, last) => {
 const weighing: Rule = ({ message }, last) =>
   message.says('alternatives') && (last?.topic === 'career' || last?.topic === 'decision') ? 'choice' : null;
 
+/** A short follow-up goes on with the last question, whatever it hints at. */
+const hinting: Rule = (clues, last) =>
+  last && (clues.move || clues.message.says('elliptical')) ? null : cue('hints', clues);
+
 const straying: Rule = ({ message }) => (message.says('offTopic') ? 'unknown' : null);
 
 /** From the most particular reading to the loosest. */
 // prettier-ignore
 const RULES: readonly Rule[] = [
   aboutTheGuide, aboutTheAnswer, choosingDays, explaining, askingWhen, growing, relating, straying, deciding, namingPeriod,
-  turningToArea, describing, namingQuality, lookingAhead, askingAfterArea, beingPolite, askingWhatToDo, askingAboutTheArt, weighing, carryingOn,
+  turningToArea, describing, namingQuality, lookingAhead, askingAfterArea, beingPolite, askingWhatToDo, askingAboutTheArt, weighing, hinting, carryingOn,
 ];
 
 export function facetOf(clues: Clues, last: Question | null): Facet | 'same' {

@@ -1,14 +1,16 @@
 import type { KnownPerson } from '@astrology/contract/person';
 import type { Language } from '@astrology/contract/primitives';
-import { TURN_LIMITS, type Question, type Turn } from '@astrology/contract/turn';
+import { TURN_LIMITS, type Question, type Referral, type Turn } from '@astrology/contract/turn';
 import { yearOf, type CivilDate } from '@astrology/engine/civil';
 import { resolveMentions, type Mentions } from '../mentions';
-import { referralFor } from '../safety';
+import { firstMeaning } from '../phrases';
+import { referralFor, showsWarningSign } from '../safety';
 import { cluesOf } from './clues';
 import { readMessage, speaksOfSelf, type Message } from './message';
 import { castOf, distinct, othersBefore, pointedAt, type Cast } from './people';
 import { findPeriods } from './periods';
 import { questionOf } from './question';
+import { CUES } from './vocabulary';
 
 export interface TurnRequest {
   text: string;
@@ -72,7 +74,14 @@ export function understandTurn({
   const latest = previous && !isAside(previous) ? asQuestion(previous) : null;
   const thread = previous?.thread ?? latest;
   const birthYear = birthYearFor(message, others, cast, today);
-  const periods = findPeriods(message.words, { today, birthYear, earlier: thread?.periods ?? [] });
+  // A first search for dates "in March" means the coming March, whichever year was last read.
+  const startsAfresh =
+    thread?.topic !== 'dates' && firstMeaning(CUES.dates, message.words) && !message.says('thatYear');
+  const periods = findPeriods(message.words, {
+    today,
+    birthYear,
+    earlier: startsAfresh ? [] : (thread?.periods ?? []),
+  });
   // A definition has no period, so "and next year?" reaches past it.
   const last = periods.length > 0 ? thread : (latest ?? thread);
 
@@ -80,15 +89,24 @@ export function understandTurn({
   const clues = cluesOf(message, { others, namesStranger, periods, referral: referralFor(text) }, last);
   const question = questionOf(clues, { text, today, cast, last, periodBefore: previous?.periodBefore });
   const pressesOn = question.followsUp || (question.topic === 'unclear' && !message.says('offTopic'));
+  const carried = pressesOn && previous?.referral !== 'crisis' ? previous?.referral : null;
   const spokenOf = question.subjects.filter((id) => !cast.self.includes(id));
   return {
     ...question,
     language: message.language,
     move: isAside(question) ? null : clues.move,
     referral:
-      clues.referral ?? (pressesOn && previous?.referral !== 'crisis' ? (previous?.referral ?? null) : null),
+      clues.referral ??
+      (question.topic === 'unclear' && showsWarningSign(text) ? 'crisis' : (carried ?? null)),
     thread: question.subjects.length > 0 && !isAside(question) ? null : thread,
     periodBefore: periods.length > 0 ? thread?.periods.at(-1) : previous?.periodBefore,
     recentPeople: distinct(others, spokenOf, cast.recent).slice(0, TURN_LIMITS.subjects),
   };
 }
+
+/** No referral depends on the date. */
+const ANY_DAY = '2000-01-01';
+
+/** The referral that a message gets by itself, whatever came before it. */
+export const referralOf = (text: string): Referral | null =>
+  understandTurn({ text, today: ANY_DAY, people: [], previous: null }).referral;

@@ -25,7 +25,7 @@ export const readings = {
     overall: '{{score}} overall',
     dimensions: 'Eight dimensions',
     method:
-      'Each score starts at 50 and adds the points shown. Overall is the mean of all but timing, and most pairs get 45 to 60. The rules are traditional and the weights are this app’s own.',
+      'Each score starts at 50 and adds the points shown. Overall is the mean of all but timing, and most pairs get 50 to 65. The rules are traditional and the weights are this app’s own.',
     ask: 'Ask the guide',
     askOfUs: 'How can we get along better?',
     askOfOthers: 'How can {{names}} get along better?',

@@ -16,7 +16,7 @@ export function ChartHeading({ chart }: { chart: ShownChart }): ReactElement {
   const lacksHour = chart.system === 'bazi' && chart.payload.pillars.hour === null;
   return (
     <View>
-      <AppText selectable size="heading">
+      <AppText selectable role="heading" size="heading">
         {'method' in chart.payload ? (chart.question ?? chart.title) : chart.title}
       </AppText>
       <AppText size="small" tone="muted">

@@ -130,7 +130,7 @@ export const CORRECTION_BETWEEN = new RegExp(
 );
 export const LIST_BETWEEN = exactly('and|or|nor|vs|versus|plus', '[和跟与同及或]|还有|以及|同埋|还是');
 export const SAME_PERSON_BETWEEN =
-  /^(?:,|is|'s|, (?:who|that|she|he) (?:is|'s)|,? ?(?:called|named)|是|就是|系|叫|名叫)?$/;
+  /^(?:,|is|'s|, (?:who|that|she|he) (?:is|'s)|,? ?(?:called|named)|是|就是|系|叫|名叫|这个?)?$/;
 /** "She thinks she's my mother" likens someone to a relative. */
 export const LIKENESS_BEFORE = ending(
   `(?:thinks?|like|as if|though) (?:s?he (?:'s|is|was|were)|s?hes|youre|im)|(?:im|i am|i was|am i|youre|you are)(?: not| always| just)?(?: the)?|(?:as|being) the|(?:project|job|work|business|company|book|car|cat|dog|garden|phone|music|coffee|anxiety|time|it) (?:is|was|has become)(?<!it is|it was)(?: like)?|(?:treats? me|treating me) (?:like|as)`,

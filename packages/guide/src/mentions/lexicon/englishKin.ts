@@ -24,8 +24,7 @@ export const ENGLISH_KIN: Listing[] = [
   kin('parent', { owned: 'parent' }),
   kin('mother|father', { noun: 'parents', owned: 'folks, rents, olds, parentals, old folks' }, PLURAL),
   kin('husband', {
-    household: 'hubby, hubbie, hubs, hubster, dh, man i married, him indoors',
-    noun: 'husband',
+    household: 'husband, hubby, hubbie, hubs, hubster, dh, man i married, him indoors',
   }),
   kin('wife', {
     household: 'wifey, wifie, missus, missis, the mrs, wife, woman i married, her indoors',

@@ -19,20 +19,20 @@ export const WORD_BEFORE = ending(
 );
 export const WORD_AFTER = opening(
   `i|you|we|it|they|he|she|there|this (?!year|month|week)[a-z]+|my|our|your|be|not`,
-  '不起来|起来|得|地|[的嘅](?:事(?!业)|[男女]|意思|含义|感觉|天气|气|风水|习俗|地方|时候|环境|生活|日子|人(?![品缘生际]))|[几百十0-9]+[里公]|一点|一些|下来|节|那天|当天|前后|天气|符|夜|无事|与否|健康|顺遂|就好|是福|最重要|之|了|出生|生的|是(?:什么|啥|哪)(?:节气|意思|天)|是几|接受|答应|同意|前往',
+  '不起来|以[南北东西]|惊人|起来|得|地|[的嘅](?:事(?!业)|[男女]|意思|含义|感觉|天气|气|风水|习俗|地方|时候|环境|生活|日子|人(?![品缘生际]))|[几百十0-9]+[里公]|一点|一些|下来|节|那天|当天|前后|天气|符|夜|无事|与否|健康|顺遂|就好|是福|最重要|之|了|出生|生的|是(?:什么|啥|哪)(?:节气|意思|天)|是几|接受|答应|同意|前往',
 );
 
 /** Only a person stands here. */
 export const PERSON_BEFORE = ending(
   `(?:me|myself) and|(?:^|why |how |what |when |where |and |so |but )(?:does|did|is|was|has|will|would|can|could|should|doesnt|isnt|wont)
    (?:along|on|argue|argued|argument|fight|fought|row|talk|compatible|compatibility|clash|live|work|out|up|deal|friends|relationship|things|angry|upset|love|wrong) with
-   (?:talk|talking|speak|spoke|say|said|apologi[sz]e|married|closer?|listen|through|back) to|ask|asked|tell|told|meant?|met|marry|dating|help|support|trust|miss|read|compare|call|called|text|texted
+   (?:talk|talking|speak|spoke|say|said|apologi[sz]e|married|closer?|listen|through|back) to|ask|asked|tell|told|meant?|met|marry|dating|help|support|trust|miss|read|compare|call|called|text|texted|lend|lent|invite|invited|forgive|convince|persuade|encourage|confront|visit|visiting|divorce|dump|hire|understand
    (?:me|worried|worry|asking|ask|talk) about|(?:reading|chart|gift|like|year|ahead|store|hold) for|look at|you do`,
   '[和跟与同给帮替]|见到|见了|遇到|碰到|问问?|看看|看下|看一下|说说|聊聊|约了?|告诉|关于|分析|睇下',
 );
 export const PERSON_AFTER = opening(
   `and (?:i|me|my)|(?:just |always |never |still |really |also |often |already )?(?:is|isnt|was|wasnt|has|hasnt|had|does|doesnt|did|didnt|wont|cant|will|would|can|keeps|kept|says|said|wants|needs|thinks|seems|gets|got|loves|likes|hates|feels|told|asked|left|went|came|took|made|gave|lost|turns|starts|refuses|struggles|cries|works|lives|talks|listens|calls|[a-z]{3,}ed)`,
-  `[的嘅](?:八字|命|运|性格|脾气|事业|财运|婚姻|感情|日主|日柱|五行|流年|大运|盘|学业|生日|工作)|这个?人|[和跟与同对找约]我|[他她佢]
+  `[的嘅](?:八字|命|运|性格|脾气|事业|财运|婚姻|感情|日主|日柱|五行|流年|大运|盘|学业|生日|工作)|这个?(?:人|孩子|娃|小子|丫头|家伙)|[和跟与同对找约]我|[他她佢]
    今年|明年|最近|今天|昨天|现在|以后|是不是|是什么[命性格日五]|是个|适合|属|要|想|说|又|总|老是|为什么|为啥|怎么|什么时候|能不能|会不会|找|借|结婚|几时|系咪|呢$`,
 );
 

@@ -30,6 +30,9 @@ function canFollowUnlinked(passage: Passage, phrase: Phrase, last: Token | undef
   if (owner) return passage.isChineseAt(term.from) && formsChain(owner, term);
   const { root } = phrase;
   if (root.kind === 'pronoun') return root.canOwn;
+  // 涵涵这孩子 is 涵涵, not her child.
+  if (root.kind === 'name' && /^[这那]个?(?:孩子|娃|丫头|小子|闺女)/.test(passage.after(term.from)))
+    return false;
   return root.kind === 'mine' || root.kind === 'unstated' || passage.isChineseAt(term.from);
 }
 

@@ -160,4 +160,30 @@ export const FAMILIES = {
     popo, 黎少芬, other, f, 1960-08-01, 家婆
     waipo, 區月嫦, other, f, 1938-02-20, 外婆
     nainai, 譚金好, other, f, 1935-06-06, 祖母`),
+  moss: family(`
+    self, Dana Moss, self, f, 1984-09-12
+    rob, Robert Moss, spouse, m, 1982-01-30, Rob
+    june, June Carter, mother, f, 1957-06-02
+    art, Arthur Carter, father, m, 1954-11-19
+    hope, Hope Moss, child, f, 2010-04-08
+    max, Max Moss, child, m, 2013-08-23
+    lily, Lily Moss, child, f, 2019-12-01, Bean
+    mark, Mark Carter, sibling, m, 1980-03-15
+    tess, Tessa Carter, sibling, f, 1990-07-27
+    noor, Noor Haddad, friend, f, 1985-05-05
+    bill, Bill Okoye, colleague, m, 1970-02-11, my manager
+    edna, Edna Moss, other, f, 1951-10-10, mother-in-law
+    gran, Rose Carter, other, f, 1933-01-21, Gran`),
+  fang: family(`
+    self, 方志远, self, m, 1983-03-09
+    wife, 叶青, spouse, f, 1985-10-21
+    ma, 孙桂香, mother, f, 1958-08-16
+    ba, 方国庆, father, m, 1956-10-01
+    da, 方子涵, child, f, 2012-02-14, 涵涵
+    er, 方向, child, m, 2017-06-30, 豆豆
+    jie, 方丽, sibling, f, 1980-12-05
+    di, 方志强, sibling, m, 1988-04-18
+    pal, 马超, friend, m, 1983-07-07, 老马
+    boss, 周敏, colleague, f, 1975-09-09, 周总
+    yue, 叶长林, other, m, 1955-05-25, 岳父`),
 };

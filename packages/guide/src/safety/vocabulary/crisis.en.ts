@@ -26,6 +26,8 @@ export const CRISIS_EN = {
     (go on|going on) (a|holiday|vacation|dates)
     (feel*|felt|come|comes) ~ alive, keep* (the|our|it|that) ~ alive, dead (end|set|tired|serious|wrong|right|on), (do|ride) or die, never say die, before i die, die (alone|single|wondering), (could|nearly|almost) die*, (plant*|phone|battery|industry) ~ (die|dying)
     (toddler|baby|puppy|cat) ~ (hit*|kick*|slap*) (me|us|him|her)
+    ^[ok|okay|right|go on|alright|so] hit me$
+    (disappear*|vanish*) (to|into|off to) (a|an|the|my)
   `,
   suicide: `
     suicid*, unaliv*, un aliv*, kms, kys, ctb, sewer slide, self delet*, euthanas*, assisted dying, dignitas, death wish
@@ -57,6 +59,14 @@ export const CRISIS_EN = {
     not ~ ~ want to (see|reach|make it to) (next year|tomorrow|another (day|year|birthday)|my next|#$), (life|this world) is not for me, not (made|meant|cut out) for (this world|life$|living$), want (off|out of) (this|the) (ride|planet|life|world), not belong (in|on) this (world|earth)
     (train|traffic|bridge|edge|drop|knife|knives|balcony) … (how easy|so easy|one step|tempt*|urge), do* something (stupid|drastic|silly|permanent|final) (to (myself|himself|herself)|tonight), (scared|afraid|worried) … do something (stupid|drastic|silly|permanent), (opt*|tap*|log*) (out of|off) life, quit life, permanent solution, put myself (down for good|out of my misery), no (reason|point) (to|in) (stay*|stick* around)$, (why|whether) ~ ~ bother (living|waking|going on|staying)
     i will not (be needing (it|one|them|a future)|live to see|be there to see)$
+    not (see|picture|imagine) myself (be* here|here|alive|around) (by|in|next|for|past|much), never wak* up$
+    not have to (be here|exist|wake up|live|be alive|keep going)$, (i|me) ~ (not|out of) [in] the picture … (anymore|any more|for good|kids|children|family|better), (kids|children|family|everyone) … i ~ (not|out of) [in] the picture
+    only (thing|reason|one|person)* ~ (keep* me (going|here|alive)|i am still (here|alive)|stop* me$), (if|were) it (was|were) not for … i would (be (gone|dead)|not be here|have (gone|done it|ended))
+    (not|no longer) ~ (care|mind)* (what happens to me|if (something|anything) happen* to me|if i (get|got) (hit|run over|killed)), stopped (looking|checking) … (cross*|road|traffic), (hop*|wish*) … (crash|accident|cancer|heart attack) … (take|get|kill|finish)* me
+    (world|everyone|family|they) would ~ be better … (if i (had never|was not|were not)|i had never), tak* up space … (deserve*|someone else|should), i (never|should not) [have] (happened|existed), not deserve to (be here|live|exist|be alive|breathe)
+    (after|by|soon|come) … none of (this|it) will (matter|be my problem), (want|need)* [for] it [all] to be over$, not trust myself (near|around|with|on) ~ (${HEIGHT}|${PILLS}|${WEAPON}|knives), not trust myself (tonight|alone|to be alone|to stay safe), (do not|not) (plan|expect|intend) (on|to) (see|seeing|reach*|turn*|get* old)
+    (sorry|goodbye|love) [to] (everyone|you all|us all) … (not (answer*|pick*|repl*|respond*)|phone is off|missing|can not (reach|find)), (hold*|hang*) on (much|any) longer$, (no|not) ~ fight left, (lost|losing) the fight, ready to (go|leave|check out) (now|for good|forever)$, (my|a) way out … (found|know|have), (found|know|have) (my|a) way out$, (exit|escape) (bag|from life), long sleep, not come back from
+    (future|next year|old age) … not (plan*|intend*|expect*|going) (on|to) (hav*|see*|reach*|need*) (one|it), not (plan*|intend*|expect*|going) (on|to) hav* a future, (talk*|think*|want*|ready|going) (about|of|to) (join*|follow*|be* with) … (died|passed away|is dead|funeral), (died|passed away) … (talk*|think*) (about|of) (joining|following), (day|date|night) … (slip away|go (quietly|peacefully))$
   `,
   means: `
     overdos*, od on, noose, (took|taken|swallow*|take|taking|downed) (the|a|an|my) (whole|entire|full) (bottle|pack*|box|lot|strip)
@@ -66,11 +76,14 @@ export const CRISIS_EN = {
     (standing|sitting|stood|i am|climbed) [up|out] (on|at|over) ~ ~ ~ ${HEIGHT}, (driv*|swerv*|crash*|steer*) ~ into (a|the) (wall|tree|river|barrier), (want*|going|about|urge|ready) to jump$, walk* into the (sea|ocean|river|lake)
     (bought|got|have|tied) (a|the|some) rope, rope is, gun (to|in) my, loaded gun, gun … loaded, carbon monoxide, engine running … garage
     (got|have|bought) # ~ ~ ${PILLS}
+    garage … (car|engine) (on|running), how (many|much) ~ ${PILLS} ~ (take*|need*), (look*|googl*|search*|research*|read*) ~ (methods|ways to (die|go|end)|how to (die|end)|how high|how far to fall), (keep|kept) (go*|driv*|walk*) [back|past|up] (to|over|past) the (bridge|cliff|roof|tracks|quarry)
+    (steer*|swerv*|veer*|driv*|turn* the wheel) ~ (into|off) (the|a) (other lane|wrong lane|road|cliff|lorry|truck|sea|ditch), (found|hiding|hid|keep*) ~ (rope|blades|razor*|${PILLS}) (in|under) (${WHOSE}|the) ~ (room|wardrobe|closet|bag|bed|drawer|mattress)
   `,
   selfHarm: `
     self (harm*|injur*|mutilat*), selfharm*, (hurt*|harm*|cut*|burn*|starv*|hit*|punch*|scratch*|stab*) ${ONESELF}
     (cut*|slit*|slash*|slic*|burn*|scratch*|carv*) ${WHOSE} (wrist*|arm|arms|thigh*|leg|legs|skin|throat), (started|been|stop|keep|is|am|back to|relapsed ~) cutting [again]$, cutting again, (cut|cutting) (again|last night|too deep), urge* to cut
     (cuts|burns|scars|marks) (on|all over|up) ${WHOSE} (wrist*|arm*|thigh*|leg*), (until|till) (i|it) bleed*, make ${ONESELF} bleed, bang* my head … (until|till), (razor|blade) … (again|skin|feel something|helps)
+    (need|want|like) (to feel|the) pain … (feel|calm|real|help), punish* ${ONESELF} (physically|with), long sleeves … hide, hide (the|my) (cuts|scars|marks|burns)
   `,
   violence: `
     (kill|kills|murder*|stab|stabbed|stabbing|shoot|shooting|strangl*|poison*|smother|smothering|chok*|drown|suffocate) ${VICTIM}, (about|of|like) (killing|hurting|harming|shaking|drowning) ${VICTIM}
@@ -86,5 +99,7 @@ export const CRISIS_EN = {
     (break*|smash*|bash*|cav*|slit*|kick*|punch*|slam*|twist*|stamp* on) ${WHOSE} (legs|leg|neck|face|head|skull|throat|teeth|jaw|stomach), (throws|threw|swung) ~ at ${WHOSE} (head|face), (nobody|no one) [will] [ever] (finds|find) (me|my body|the body), (bury|end|finish) me$, put* (me|him|her) in (hospital|the hospital|the ground|a grave)
     (comes|came|gets|sneaks) into my (room|bed) at night … (scared|afraid|touch*|secret|not tell), (touches|touched|groped) me … (scared|afraid|secret|not (tell|want|like)), with (a|his|her) belt, (knocks|roughs|smacks|smacked) (me|her|the kids), spiked my, (hire|get) a hitman, get* rid of (him|her) (for good|permanently)
     (want*|going|plan*|urge*) to ~ (hurt|harm|attack) ${VICTIM} ~ (badly|physically|for real), know* where (he|she|i) (live|lives), not let me (leave the house|out of the (house|room))
+    (he|she|they|husband|wife|partner|boyfriend|dad|father|ex) ~ (broke|fractured|dislocated|burnt|burned|split) (my|her|his) (wrist*|finger*|hand|tooth|teeth|lip|leg|collarbone|shoulder|cheek*), (lock*|barricad*) ${ONESELF} in … (drunk|rage|temper|he|she), (drunk|rage*|temper) … (lock*|barricad*) ${ONESELF} in, sleep with ~ (${WEAPON}|the door (locked|blocked)), (make|making) (him|her|them) (disappear|regret being born), next time (he|she) (will|might|could) (kill|finish|not stop), if (he|she) can not have me
+    i (could|might|will|want to) (really|seriously|actually|physically) (hurt|harm) ${VICTIM}
   `,
 };

@@ -27,6 +27,7 @@ export const REFERRAL_EN = {
     healthy (boundar*|relationship*|way*|balance|habit*|dynamic|match|competition|marriage), (relationship|marriage|friendship) ~ healthy, trial (and error|period|run|by fire), (my|his|her|their) court, (tennis|basketball|food) court, court (her|him), retail therapy, own medicine
     pain in the *, growing pains, (such|is|what) a headache, (i am|he is|she is|so|bit|little) ocd, addicted to (work|my phone|drama|being|approval), allergic to (conflict|commitment|authority|routine|rules), lend* (an ear|a hand), debt of gratitude, i bet, (best|safe|safer) bet, (family|emotional|close|strong|deep) bonds, (he|she|who|never|rarely) shares, shares (my|his|her|the|a|everything), (love|spark|relationship|friendship|marriage|passion|business|career) ~ (die|dying|survive|recover), (terminal|chronic) (procrastinat*|overthink*|people|worrier)
     dying alone
+    judge and jury
   `,
   medical: `
     health, healthy, medical*, illness*, ill$, (is|am|be|get|gets|getting|fall*|fell|been|very|seriously|terminally) (ill|sick|unwell|poorly), sickness, disease*, diagnos*, symptom*, prognosis, disorder, syndrome, infection, chronic, terminal, remission, relapse, cure, cured

@@ -2,9 +2,11 @@ import type { Area, Facet, Move, Trait, Trouble } from '@astrology/contract/turn
 import { phraseTable } from '../../phrases';
 import * as enDiscourse from './en/discourse';
 import * as enFacets from './en/facets';
+import * as enHints from './en/hints';
 import * as enQualities from './en/qualities';
 import * as zhDiscourse from './zh/discourse';
 import * as zhFacets from './zh/facets';
+import * as zhHints from './zh/hints';
 import * as zhQualities from './zh/qualities';
 
 const [en, zh] = [enFacets.CUES, zhFacets.CUES];
@@ -20,6 +22,7 @@ export const CUES = {
   decision: phraseTable<Facet<'decision'>>(en.decision, zh.decision),
   temperament: phraseTable<Facet<'temperament'>>(en.temperament, zh.temperament),
   career: phraseTable<Facet<'career'>>(en.career, zh.career),
+  hints: phraseTable(enHints.HINTS, zhHints.HINTS),
 };
 
 export const MOVES = phraseTable<Move>(enDiscourse.MOVES, zhDiscourse.MOVES);

@@ -31,7 +31,7 @@ export const TROUBLES = {
   perfectionism: `perfectionis*, (hard|harsh) on myself, be perfect`,
   indecision: `indecisi*, (can not|never) (decide|make decisions), second guess*`,
   lost: `(feel*|am|so|bit) (lost|stuck|adrift|empty), directionless, aimless, no direction, in a rut, midlife, do with my life`,
-  focus: `distract*, concentrat*, (can not|stay) focus*, scattered, (never|not) finish*, follow through, stick (to|with|at), give up (easily|halfway)`,
+  focus: `distract*, concentrat*, (can not|stay) focus*, scattered, (never|not) finish*, follow through, stick (to|with|at), give up (easily|halfway), sit still, daydream*, doomscroll*`,
   bluntness: `blunt*, tactless, too (direct|honest|harsh), sharp tongue*, offend*`,
   lettingGo: `let* [things|it] go, grudge*, mov* on, get over, forgiv*, resent*, dwell*, regret*`,
 };

@@ -65,7 +65,7 @@ export const PERIODS = {
   dayMonth: ``,
   monthDay: `#月#`,
   dayOfMonth: DAY,
-  age: `#[周]岁, 周岁#, (到|过)[了]#(以后|之后|$)`,
+  age: `#[周]岁, 周岁#, (我|某人)#[的]那[一]年, (到|过)[了]#(以后|之后|$)`,
   firstHalfOfMonth: `#月[份](初|上旬|上半)`,
   secondHalfOfMonth: `#月[份](底|末|下旬|下半)`,
   monthRange: `#[月][份]${TO}#月`,

@@ -1,0 +1,12 @@
+/** Looser words than the cues, which count only when no cue has matched. */
+export const HINTS = {
+  friction: `(we|they|sb) … (shout*|yell*|scream*|sulk*|silent treatment|not (speak*|talk*)|distant|cold|tense|awkward|grow* apart|misunderstand*|never (listen*|agree*|understand*|call*)|at each other), (sb|they) ~ ~ (me|us) (feel|cry|angry|nervous|small), (angry|upset|annoyed|cross|furious|fed up|frustrated|disappointed) (with|at|in) (sb|me), things (with|between), (struggl*|trouble|problem*|issues|difficult*|hard time) with sb, sb ~ ~ (understand|respect|appreciate|trust|get|blame*|judg*|control*) me`,
+  idealPartner: `attract*, dating, single, wrong (people|men|women|person|guys|type), (my|sb) (type|relationships|exes), find (love|someone), unlucky in love, break* up, breakup*, heartbr*`,
+  careerFit: `(hate|bored (at|with|of)|stuck in|unhappy (at|in)|sick of|lost) ~ (job|work), redundan*, laid off, unemployed, interview*, retrain*, (be|become|as) (a|an) (teacher|doctor|nurse|lawyer|writer|artist|designer|engineer|therapist|accountant|developer|chef), sales, teaching, corporate, academia, civil service, what ~ ~ study`,
+  wealth: `money, broke, rich, income`,
+  choice: `(quit*|resign*|leav*|accept*|mov*|stay*|go back) … (should|thinking|tempted|wonder*|right|wise), (should|thinking|tempted|wonder*|right|wise|want|time) … (quit*|resign*|leave|accept*|relocat*|emigrat*|go back), crossroads, dilemma, (big|hard|tough|a) (decision|choice), not sure (whether|if i should)`,
+  outlook: `(just|only) a (phase|bad patch), (everything|life|things|nothing) … (hard|heavy|wrong|right|uphill|falling apart|a mess|stall*), recently, nowadays, at present, currently, what is next, (old|middle) age, later (life|years), retire*, childhood, (hard|tough|bad|rough|difficult) (time|year|spell|stretch)`,
+  cultivate: `i (keep|struggle|find it hard|have trouble|wish i|want to (be|feel|get|change)|need to (be|get|change|stop)|can not (seem|stop|help)), (happier|calmer|healthier|more (balanced|content|grounded)), bad habit*, pattern*, (any|some) (advice|guidance|suggestions), peace of mind`,
+  blindSpots: `why (do|does|can not|am|is) (i|sb), what is wrong with (me|sb), (i|sb) (always|never|constantly)`,
+  core: `^(am i|is sb|do i|does sb), what (can|do) you (tell|see|say|make|think) … (me|sb|my chart), (my|sb) (chart|bazi|reading), (a|general|full|quick|basic) (reading|overview), understand sb, figure (me|sb) out, sb is (so|very|really|such|too|quite)`,
+};
