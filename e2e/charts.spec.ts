@@ -7,8 +7,8 @@ import { choosePlace, openTab, tap, type } from './support/gestures';
 
 // prettier-ignore
 const AN_ITEM = {
-  bazi: /^Month stem/i, ziwei: /^Spouse palace/i, qimen: /^Palace 9/i, liuren: /^First transmission/i,
-  liuyao: /^Line 3/i, meihua: /^Mutual hexagram/i, yarrow: /^Line 1/i, jinkou: /^Day pillar/i,
+  bazi: /^Month stem/i, ziwei: /^Spouse palace/i, qimen: /^South palace/i, liuren: /^First transmission/i,
+  liuyao: /^Line 3/i, meihua: /^Mutual hexagram/i, yarrow: /^Line 1/i, jinkou: /^Day of the cast/i,
 };
 
 async function createChart(page, system = 'bazi') {

@@ -3,7 +3,7 @@ import { castBazi } from '@astrology/engine/bazi';
 import { judgeRange, participantOf, rankDays } from '@astrology/engine/dates';
 import ICAL from 'ical.js';
 import { expectAccessible } from './support/accessibility';
-import { ask, latestReply, newConversation } from './support/chat';
+import { ask, composer, latestReply, newConversation } from './support/chat';
 import { MOTHER, SELF, expect, launch, person, test } from './support/fixtures';
 import { chooseFromMenu, choosePlace, openTab, tap, type } from './support/gestures';
 
@@ -109,8 +109,9 @@ test('the chat keeps to the free plan’s week, and never guesses a purpose', as
   await newConversation(page);
   await ask(page, 'Pick me a good day in March 2040');
   await expect(latestReply(page)).toContainText(/wedding/i);
-  await ask(page, 'for a wedding');
-  await expect(latestReply(page)).toContainText(/free plan/i);
+  await composer(page).fill('for a wedding');
+  await tap(page, 'Send');
+  await expect(page.getByText(/No payment is taken/i)).toBeVisible();
 });
 
 test('a guest opens the calendar and a day’s page', async ({ page }) => {
@@ -120,6 +121,6 @@ test('a guest opens the calendar and a day’s page', async ({ page }) => {
   await tap(page, /Jump to a date/);
   await type(page, 'Date', '2033年12月22日');
   await tap(page, 'Show this day');
-  await expect(page.getByText(/leap/i).first()).toBeVisible();
+  await expect(page.getByText(/leap/i).filter({ visible: true }).first()).toBeVisible();
   await expectAccessible(page);
 });
