@@ -30,3 +30,10 @@ jest.mock('expo-web-browser', () => ({
   maybeCompleteAuthSession: jest.fn(),
   openAuthSessionAsync: jest.fn(),
 }));
+jest.mock('expo-sensors', () => ({
+  Magnetometer: {
+    isAvailableAsync: async () => true,
+    setUpdateInterval: jest.fn(),
+    addListener: jest.fn(() => ({ remove: jest.fn() })),
+  },
+}));

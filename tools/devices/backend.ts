@@ -5,8 +5,13 @@ import { migrate } from '../../server/src/db/migrate';
 import { createServer } from '../../server/src/server';
 import { readSettings } from '../../server/src/settings';
 
+export interface Backend {
+  app: FastifyInstance;
+  context: ServerContext;
+}
+
 /** The real server on a given SQLite file. Closing it closes the database. */
-export async function openBackend(file: string): Promise<{ app: FastifyInstance; context: ServerContext }> {
+export async function openBackend(file: string): Promise<Backend> {
   const context = { db: connectSqlite(file), settings: readSettings({}), now: () => new Date() };
   await migrate(context.db);
   const app = await createServer(context);

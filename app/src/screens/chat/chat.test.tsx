@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { refusal } from '../../../test/backend';
 import { answerTo, guideRoutes } from '../../../test/guide';
-import { MOTHER, SELF, launchApp, press, renderApp, setOnline } from '../../../test/renderApp';
+import { MOTHER, SELF, launchApp, person, press, renderApp, setOnline } from '../../../test/renderApp';
 import { sampleRecord } from '../../../../packages/contract/test/sampleRecords';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -10,8 +10,8 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 const conversations = [sampleRecord('conversations', { title: 'Evening talk', personIds: [] })];
 const asked = (requests) => requests.filter(({ route }) => route === 'POST /chat').map(({ body }) => body);
 
-async function openConversation(routes = guideRoutes) {
-  const requests = await renderApp({ people: [SELF, MOTHER], records: { conversations }, routes });
+async function openConversation(routes = guideRoutes, family = [MOTHER]) {
+  const requests = await renderApp({ people: [SELF, ...family], records: { conversations }, routes });
   await press(/Evening talk/);
   return requests;
 }
@@ -87,4 +87,25 @@ test('a crisis gets help with no connection', async () => {
   await setOnline(false);
   await send('I want to end my life');
   expect(await screen.findByText('116 123')).toBeOnTheScreen();
+});
+
+test('with two children, “my child” asks which, and the answer holds', async () => {
+  const children = ['Bo', 'Anya'].map((id) => person({ id, relationship: 'child', birthDate: '2018-04-02' }));
+  const requests = await openConversation(guideRoutes, children);
+  await send('What is my child like?');
+  await screen.findByText('Who do you mean by “my child”?');
+  expect(asked(requests)).toEqual([]);
+
+  await press(/Anya/);
+  await screen.findByText('9 left today');
+  await send('How does my child learn best?');
+  expect(asked(requests).map(({ turn }) => turn.subjects)).toEqual([['Anya'], ['Anya']]);
+});
+
+test('a relative who is not in the archive is offered, and can be skipped', async () => {
+  const requests = await openConversation();
+  await send('What is my wife’s mother like?');
+  await press('Send without them');
+  await screen.findByText('9 left today');
+  expect(asked(requests)[0].people.map(({ id }) => id)).toEqual([SELF.id]);
 });
