@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { ChatRequest } from '@astrology/contract/chat';
 import { CRISIS_HELP, REFERRAL_LINES } from '@astrology/guide/safety';
 import type { FastifyBaseLogger } from 'fastify';
@@ -30,6 +31,8 @@ export async function writeAnswer(
       if (!(text ? piece : piece.trim())) continue;
       text += piece;
       onText(piece);
+      // Other waiting questions get their first sentence before the rest of this one is checked and stored.
+      if (text === piece) await setImmediate();
     }
   };
 

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, Kysely, PostgresDialect, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import type { DatabaseConnection } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Settings } from '../settings';
 import type { Database } from './tables';
@@ -28,8 +29,16 @@ export function connectSqlite(file: string): Database {
   database.pragma('foreign_keys = ON');
   // Deleted rows are overwritten, and so cannot be read back out of the file.
   database.pragma('secure_delete = ON');
-  const dialect = new SqliteDialect({ database });
-  dialect.createDriver = () => new ImmediateDriver({ database });
+  // Kysely prepares every query afresh, which costs more than running most of them.
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 200,
+    memoMethod: (sql) => database.prepare(sql),
+  });
+  const config = {
+    database: { prepare: (sql: string) => statements.memo(sql), close: () => database.close() },
+  };
+  const dialect = new SqliteDialect(config);
+  dialect.createDriver = () => new ImmediateDriver(config);
   dialect.createAdapter = () => new TransactionalAdapter();
   return new Kysely({ dialect });
 }

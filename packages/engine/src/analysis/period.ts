@@ -1,4 +1,4 @@
-import { findInteractions, placedPillars, type PlacedPillar } from '../bazi';
+import { findTrios, placedPillars, type PlacedPillar } from '../bazi';
 import { HIDDEN_STEMS, branchOf, branchesClash, branchesCombine, elementOf } from '../ganzhi';
 import { roleOf, stemOf, stemsCombine, tenGodOf } from '../ganzhi';
 import type { Element, Pillar, PillarPosition, Sign } from '../ganzhi';
@@ -66,9 +66,9 @@ function contactFactors(chart: ChartAnalysis, pillar: Pillar, standing: Standing
 
 function trioFactors(chart: ChartAnalysis, pillar: Pillar, standing: readonly Standing[]): PeriodFactor[] {
   if (standing.some((each) => branchOf(each.pillar) === branchOf(pillar))) return [];
-  return findInteractions<string>([{ place: 'period', pillar }, ...standing]).flatMap(
-    ({ kind, element, places, signs }): PeriodFactor[] => {
-      if (!element || !places.includes('period') || (kind !== '三合' && kind !== '三会')) return [];
+  return findTrios<string>([{ place: 'period', pillar }, ...standing]).flatMap(
+    ({ element, places, signs }): PeriodFactor[] => {
+      if (!element || !places.includes('period')) return [];
       const points = 2 * CONTACT_POINTS * worthOf(chart, element);
       return [{ kind: 'completes-trio', points, element, signs: [...new Set(signs)], against: null }];
     },

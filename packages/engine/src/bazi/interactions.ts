@@ -13,7 +13,7 @@ import {
   stemsClash,
   stemsCombine,
 } from '../ganzhi';
-import type { BranchTrio, Element, PillarPosition, Sign } from '../ganzhi';
+import type { Element, PillarPosition, Sign } from '../ganzhi';
 import type { PlacedPillar } from './columns';
 
 // prettier-ignore
@@ -28,16 +28,20 @@ export interface Interaction<Place extends string = PillarPosition> {
   element: Element | null;
 }
 
-function findTrios<Place extends string>(
+const TRIOS = [
+  ...DIRECTIONS.map((trio) => ({ ...trio, kind: '三会' as const })),
+  ...FRAMES.map((trio) => ({ ...trio, kind: '三合' as const })),
+];
+
+export function findTrios<Place extends string>(
   placed: readonly PlacedPillar<Place>[],
-  kind: InteractionKind,
-  trios: readonly BranchTrio[],
 ): Interaction<Place>[] {
-  return trios.flatMap(({ branches, element }) => {
+  const present = placed.map(({ pillar }) => branchOf(pillar));
+  const complete = TRIOS.filter(({ branches }) => branches.every((branch) => present.includes(branch)));
+  return complete.map(({ kind, branches, element }) => {
     const members = placed.filter(({ pillar }) => branches.includes(branchOf(pillar)));
     const signs = members.map(({ pillar }) => branchOf(pillar));
-    const complete = branches.every((branch) => signs.includes(branch));
-    return complete ? [{ kind, places: members.map(({ place }) => place), signs, element }] : [];
+    return { kind, places: members.map(({ place }) => place), signs, element };
   });
 }
 
@@ -69,9 +73,10 @@ function findPairs<Place extends string>(
 export function findInteractions<Place extends string>(
   placed: readonly PlacedPillar<Place>[],
 ): Interaction<Place>[] {
-  const frames = findTrios(placed, '三合', FRAMES);
+  const trios = findTrios(placed);
+  const frames = trios.filter(({ kind }) => kind === '三合');
   const pairs = placed
     .flatMap((first, index) => placed.slice(index + 1).flatMap((second) => findPairs(first, second)))
     .filter((pair) => pair.kind !== '半合' || !frames.some(({ element }) => element === pair.element));
-  return [...findTrios(placed, '三会', DIRECTIONS), ...frames, ...pairs];
+  return [...trios, ...pairs];
 }

@@ -27,16 +27,19 @@ export const HIDDEN_STEMS: Record<Branch, readonly [Stem, ...Stem[]]> = {
   申: ['庚', '壬', '戊'], 酉: ['辛'], 戌: ['戊', '辛', '丁'], 亥: ['壬', '甲'],
 };
 
-const SIGN_INDEX = { ...tabulate(STEMS, (_, index) => index), ...tabulate(BRANCHES, (_, index) => index) };
+// Every rule asks for a sign's place, and reading it by character code is several times faster than by key.
+const INDEX_BY_CODE = new Uint8Array(2 ** 16);
+for (const signs of [STEMS, BRANCHES])
+  signs.forEach((sign, index) => (INDEX_BY_CODE[sign.charCodeAt(0)] = index));
 const SIGN_ELEMENTS = { ...tabulate(STEMS, (_, index) => cyclic(ELEMENTS, index >> 1)), ...BRANCH_ELEMENTS };
 
 export const stemAt = (index: number): Stem => cyclic(STEMS, index);
 export const branchAt = (index: number): Branch => cyclic(BRANCHES, index);
 /** A stem's place from 甲, or a branch's from 子, counted from 0. */
-export const indexOfSign = (sign: Sign): number => SIGN_INDEX[sign];
+export const indexOfSign = (sign: Sign): number => INDEX_BY_CODE[sign.charCodeAt(0)] ?? 0;
 export const elementOf = (sign: Sign): Element => SIGN_ELEMENTS[sign];
-export const isYang = (sign: Sign): boolean => SIGN_INDEX[sign] % 2 === 0;
-export const animalOf = (branch: Branch): Animal => cyclic(ANIMALS, SIGN_INDEX[branch]);
-export const shiftBranch = (branch: Branch, steps: number): Branch => branchAt(SIGN_INDEX[branch] + steps);
+export const isYang = (sign: Sign): boolean => indexOfSign(sign) % 2 === 0;
+export const animalOf = (branch: Branch): Animal => cyclic(ANIMALS, indexOfSign(branch));
+export const shiftBranch = (branch: Branch, steps: number): Branch => branchAt(indexOfSign(branch) + steps);
 export const isStem = (text: string): text is Stem => (STEMS as readonly string[]).includes(text);
 export const isBranch = (text: string): text is Branch => (BRANCHES as readonly string[]).includes(text);

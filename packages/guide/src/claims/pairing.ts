@@ -14,13 +14,13 @@ export const OWNED = '@';
 
 /** Drops tokens, handing their links on, so that their neighbours meet. */
 export function without(tokens: readonly Token[], drops: (token: Token, index: number) => boolean): Token[] {
-  let carried: string[] = [];
-  return tokens.flatMap((token, index) => {
-    const via = [...carried, ...token.via];
-    const dropped = drops(token, index);
-    carried = dropped ? via : [];
-    return dropped ? [] : { ...token, via };
+  const kept: Token[] = [];
+  const carried: string[] = [];
+  tokens.forEach((token, index) => {
+    if (drops(token, index)) carried.push(...token.via);
+    else kept.push(carried.length > 0 ? { ...token, via: [...carried.splice(0), ...token.via] } : token);
   });
+  return kept;
 }
 
 /** Each token knows its owner, so the words for people can go. "Seven Killings for Tom" names its owner after. */

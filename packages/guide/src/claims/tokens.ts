@@ -6,9 +6,7 @@ const PIECE = /[A-Za-z]+|\d+月|\d{4}年?|\d+|'(?:s|re)\b|[^\s*_"“”「」'\\
 const LONGEST_ENTRY = 5;
 const GLOSSING = ['(', ')', '-'];
 
-function written(pieces: string[]): string {
-  return pieces.reduce((text, piece) => text + (hasHan(piece) || piece.startsWith("'") ? '' : ' ') + piece);
-}
+const spaced = (piece: string): string => (hasHan(piece) || piece.startsWith("'") ? piece : ` ${piece}`);
 
 function meaningOfNumber(piece: string): Meaning {
   if (/^(19|20|21)\d\d/.test(piece)) return { kind: 'year', years: [parseInt(piece)] };
@@ -18,11 +16,14 @@ function meaningOfNumber(piece: string): Meaning {
 /** The longest entry that starts at a piece, with its words and how many pieces it takes. */
 function entryAt(pieces: string[], start: number, lexicon: Lexicon): [Meaning, string, number] {
   for (let length = Math.min(LONGEST_ENTRY, pieces.length - start); length > 0; length -= 1) {
-    const text = written(pieces.slice(start, start + length));
+    const text = pieces
+      .slice(start, start + length)
+      .join('')
+      .trimStart();
     const meaning = lexicon(text);
     if (meaning) return [meaning, text.toLowerCase(), length];
   }
-  return [meaningOfNumber(pieces[start] ?? ''), '', 1];
+  return [meaningOfNumber(pieces[start]?.trimStart() ?? ''), '', 1];
 }
 
 /** "Xin (Yin Metal)" goes on naming one thing, while 子午 names two. */
@@ -48,7 +49,8 @@ export function tokensOf(sentence: string, lexicon: Lexicon, attention: Attentio
     evenText(sentence)
       .replace(/(?<=[a-z])-(?=[a-z])/gi, ' ')
       .replace(/(?<=\d)-(?=\d)/g, '–')
-      .match(PIECE) ?? [];
+      .match(PIECE)
+      ?.map(spaced) ?? [];
   const tokens: Token[] = [];
   let via: string[] = [];
   for (let start = 0; start < pieces.length;) {
