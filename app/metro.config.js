@@ -7,4 +7,8 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Paper asks for a 1.5 MB icon set that the app never draws.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, name.replace('/MaterialCommunityIcons', '/Feather'), platform);
+
 module.exports = config;

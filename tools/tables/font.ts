@@ -1,5 +1,6 @@
-// Noto Serif SC is 15 MB. The app keeps GB2312 and every character that its own source shows.
+// Noto Serif SC is 15 MB. The app keeps GB2312, its traditional forms, and every character that its own source shows.
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
+import { Converter } from 'opencc-js';
 import subsetFont from 'subset-font';
 import { globSync } from 'tinyglobby';
 import { dataPackage } from './dataPackage';
@@ -14,7 +15,8 @@ const gb2312 = Array.from({ length: GB2312_ROWS * GB2312_CELLS }, (_, index) => 
 const sources = globSync(['{app,packages/*}/src/**/*.{ts,tsx}', '!**/*.test.*']).map((file) =>
   readFileSync(file, 'utf8'),
 );
-const characters = new Set(new TextDecoder('gbk').decode(Uint8Array.from(gb2312.flat())) + sources.join(''));
+const simplified = new TextDecoder('gbk').decode(Uint8Array.from(gb2312.flat()));
+const characters = new Set(simplified + Converter({ from: 'cn', to: 'tw' })(simplified) + sources.join(''));
 
 const noto = dataPackage('@expo-google-fonts/noto-serif-sc', '0.4.3');
 const whole = readFileSync(`${noto}/400Regular/NotoSerifSC_400Regular.ttf`);

@@ -1,6 +1,6 @@
 import type { Language } from '@astrology/contract/primitives';
 import { createInstance } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 import * as en from '../constants/locales/en';
 import * as zh from '../constants/locales/zh';
 
@@ -23,8 +23,10 @@ void i18n.init({
 
 export const currentLanguage = (): Language => (i18n.language === 'zh' ? 'zh' : 'en');
 
-/** Also redraws its component when the language changes. */
-export function useLanguage(): Language {
-  useTranslation();
-  return currentLanguage();
+function watchLanguage(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
 }
+
+/** Also redraws its component when the language changes. */
+export const useLanguage = (): Language => useSyncExternalStore(watchLanguage, currentLanguage);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { TYPE, useAppTheme, type Tone, type TypeSize } from '../../constants/theme';
 
 export interface AppTextProps extends TextProps {
@@ -22,7 +22,7 @@ export function AppText({
     <Text
       {...text}
       style={[
-        TYPE[size],
+        sizes[size],
         { color: palette[tone] },
         // The serif face has one weight, and Android drops a face that lacks the weight asked for.
         serif && { fontFamily: serifFamily, fontWeight: '400' },
@@ -32,3 +32,5 @@ export function AppText({
     />
   );
 }
+
+const sizes = StyleSheet.create(TYPE);
