@@ -12,13 +12,13 @@ export type Topic = (typeof TOPICS)[number];
 // prettier-ignore
 export const FACETS = {
   temperament: ['core', 'outer', 'inner', 'strengths', 'blindSpots', 'stress', 'atWork', 'inLove', 'asParent', 'asChild', 'asFriend', 'withMoney', 'values', 'learning'],
-  timing: ['outlook', 'ease', 'bestTime', 'hardTime'],
-  growth: ['cultivate', 'practice', 'lesson', 'meantime', 'classics'],
+  timing: ['outlook', 'ease', 'bestTime', 'hardTime', 'worry'],
+  growth: ['cultivate', 'practice', 'lesson', 'meantime', 'classics', 'fate'],
   relationship: ['match', 'friction', 'getAlong', 'support', 'idealPartner'],
   career: ['careerFit', 'boss', 'advancement', 'business', 'wealth'],
   decision: ['choice'],
   dates: ['pickDay', 'checkDay', 'pickHour'],
-  explain: ['define', 'yearStart', 'method', 'chart', 'dayMaster', 'elements', 'missingElement', 'usefulGod', 'strength', 'structure', 'animal', 'hasTerm'],
+  explain: ['define', 'yearStart', 'method', 'chart', 'dayMaster', 'elements', 'missingElement', 'usefulGod', 'strength', 'structure', 'animal', 'hasTerm', 'birthHour'],
   smalltalk: ['greeting', 'thanks', 'farewell', 'acknowledge', 'identity', 'abilities', 'doubt', 'recall'],
   unclear: ['unknown'],
 } as const satisfies Record<Topic, readonly string[]>;

@@ -47,7 +47,7 @@ export const BONDS = {
     'The best support starts from how you take~ strain: {line}',
     '想帮上忙，先得知道你难受时是什么样：{line}',
   ],
-  ownPart: ['From the other side, {line}', '反过来，{line}'],
+  ownPart: ['For your part, {line}', '反过来，{line}'],
   opener: ['Next time, try this opening with you^: {line}', '下次可以这样对你开口：{line}'],
   example: ['With you^, a first line could be: {line}', '对你，第一句可以这样说：{line}'],
   supplies: [

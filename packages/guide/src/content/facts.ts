@@ -1,6 +1,27 @@
+import type { Element } from '@astrology/engine/ganzhi';
 import type { Line } from './line';
 
+export const ELEMENT_EMBLEMS: Record<Element, Line> = {
+  wood: ['green and the east', '青绿色和东方'],
+  fire: ['red and the south', '红色和南方'],
+  earth: ['yellow and the place you already are', '黄色和本地'],
+  metal: ['white and the west', '白色和西方'],
+  water: ['black, deep blue and the north', '黑色、深蓝和北方'],
+};
+
 export const FACTS = {
+  birthHour: [
+    'The birth hour gives one pillar of four, so without it your day master and season still hold, while strength and the useful element are less sure.',
+    '时辰只占四柱里的一柱：没有它，你的日主和月令照样能看，只是强弱和用神没那么有把握。',
+  ],
+  findingHour: [
+    'A birth record is the best source, and failing that, Rectification on the Charts tab estimates the hour from life events.',
+    '最可靠的是出生记录；实在查不到，可以用排盘页的“校正时辰”，从人生大事来推测。',
+  ],
+  emblems: [
+    'Custom links {useful} with {emblems}, which can serve as a reminder but change nothing by themselves.',
+    '民俗把{useful}配{emblems}，可以当个提醒，它们本身改变不了什么。',
+  ],
   definition: ['{term} is {line}', '{term}：{line}'],
   siblings: [
     '{first} and {second} are one relationship in two polarities: the first is about {firstGist}, the second about {secondGist}.',

@@ -48,7 +48,7 @@ export const GOD_REASONS = {
 
 export const REASONS = {
   godAgain: [
-    'Where {matter} is concerned, I am reading the {god} in your {seat}.',
+    'For {matter}, I am reading the {god} in your {seat}.',
     '说到{matter}，我看的是你{seat}的{god}。',
   ],
   dayMaster: [

@@ -49,6 +49,18 @@ export const SMALL_TALK: Record<Exclude<Facet<'smalltalk'>, 'recall'>, readonly 
 };
 
 export const TALK = {
+  fate: [
+    'No chart is cursed or settled in advance: it describes where a person starts, and habits do the rest.',
+    '命盘没有好坏之判，也没有写死什么：它说的是起点，往后靠的是习惯和选择。',
+  ],
+  worry: [
+    'A chart is no reason to worry, since even a demanding time asks for pacing and foretells no event.',
+    '不必因为命盘担心：再吃力的时段，也只是提醒人调整节奏，并不预示会出什么事。',
+  ],
+  helpIsNear: [
+    'If something heavy lies behind it, the life-buoy at the top lists people you can talk to now.',
+    '如果你正扛着很难的事，点上方的救生圈，现在就能找到人聊聊。',
+  ],
   offer: [
     'We could start with what you are like, how this year looks, or someone who is on your mind.',
     '可以从你的性格聊起，也可以看看今年，或者说说你正惦记的人。',

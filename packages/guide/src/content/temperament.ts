@@ -42,6 +42,10 @@ export const TEMPERAMENT = {
     'There is little to choose between {both}: neither chart is clearly the more {trait}.',
     '{both}差不多，看不出谁明显更{trait}。',
   ],
+  nearer: [
+    'Going by the charts, you are~ nearer in nature to {near} than to {far}.',
+    '从盘上看，你的性子离{near}更近，离{far}远一些。',
+  ],
   contrast: ['{first}, while {second}.', '{first}；{second}。'],
   is: ['you are~ {plain}', '你{plain}'],
   alike: ['At heart {both} are alike, each of them {plain}.', '{both}骨子里很像，都是{plain}。'],

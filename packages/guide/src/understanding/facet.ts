@@ -72,6 +72,9 @@ const explaining: Rule = (clues, last) => {
   return message.says('definition') || clues.move === 'compare' || last?.facet === 'define' ? 'define' : null;
 };
 
+const likening: Rule = (clues) =>
+  clues.message.says('likeness') ? (cue('temperament', clues) ?? 'core') : null;
+
 const askingWhen: Rule = (clues) => (clues.message.says('presentPeriod') ? null : cue('timing', clues));
 const growing: Rule = (clues) => cue('growth', clues);
 
@@ -90,9 +93,11 @@ const relating: Rule = (clues) => {
 const deciding: Rule = (clues) =>
   clues.referral === 'legal' || clues.referral === 'financial' ? 'choice' : cue('decision', clues);
 
+const TAKES_ANY_PERIOD: readonly Facet[] = ['cultivate', 'practice', 'lesson', 'choice'];
+
 const namingPeriod: Rule = ({ periods, message }, last) => {
   if (periods.length === 0) return null;
-  const takesAnyPeriod = last?.topic === 'growth' || last?.topic === 'decision';
+  const takesAnyPeriod = last && TAKES_ANY_PERIOD.includes(last.facet);
   return takesAnyPeriod && message.says('elliptical') && !message.says('outlook') ? 'same' : 'outlook';
 };
 
@@ -152,6 +157,8 @@ const carryingOn: Rule = ({ message, personal, others, move, area }, last) => {
   if (!last)
     return others.length === 0 ? null : others.length > 1 || message.says('selfJoined') ? 'match' : 'core';
   if (last.facet === 'define' && personal) return 'hasTerm';
+  const opensOnPair = others.length > 0 && message.says('selfJoined') && !move && !message.says('elliptical');
+  if (opensOnPair && last.topic !== 'relationship') return 'match';
   const joinsSomeone = others.some((id) => !last.subjects.includes(id)) && message.says('withOther');
   if (!move && joinsSomeone && (last.topic === 'temperament' || last.topic === 'growth')) return 'getAlong';
   return personal || move || area || message.says('elliptical') || message.says('backReference')
@@ -171,7 +178,7 @@ const straying: Rule = ({ message }) => (message.says('offTopic') ? 'unknown' : 
 /** From the most particular reading to the loosest. */
 // prettier-ignore
 const RULES: readonly Rule[] = [
-  aboutTheGuide, aboutTheAnswer, choosingDays, explaining, askingWhen, growing, relating, straying, deciding, namingPeriod,
+  aboutTheGuide, aboutTheAnswer, choosingDays, explaining, likening, askingWhen, growing, relating, straying, deciding, namingPeriod,
   turningToArea, describing, namingQuality, lookingAhead, askingAfterArea, beingPolite, askingWhatToDo, askingAboutTheArt, weighing, hinting, carryingOn,
 ];
 

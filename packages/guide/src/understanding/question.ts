@@ -38,9 +38,11 @@ function periodsOf(
   if (periods.length > 0) return periods;
   if (move === 'compare' && !personal && periodBefore && earlier.length === 1)
     return distinctPeriods([periodBefore, ...earlier]);
-  // Character holds for life, and "when?" looks past the period in hand; other questions stay in it.
+  // Character holds for life, and "when?" looks past the period in hand. Other questions stay in one just read.
+  const topic = topicOf(facet);
+  const isInHand = earlier.length === 1 && (last?.topic === 'timing' || last?.topic === topic);
   const staysInPeriod =
-    facet === 'outlook' || ['growth', 'career', 'decision', 'dates'].includes(topicOf(facet));
+    facet === 'outlook' || (isInHand && ['growth', 'career', 'decision', 'dates'].includes(topic));
   return followsUp || staysInPeriod ? earlier : [];
 }
 

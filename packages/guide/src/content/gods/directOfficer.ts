@@ -154,11 +154,11 @@ export const DIRECT_OFFICER: GodVoice = {
     theme: ['responsibility and recognition', '责任与认可'],
     trial: ['duty and other people’s expectations', '责任与旁人的期待'],
     helpful: [
-      'In such a stretch reliability gets seen, and arrangements that were informal tend to be made official.',
+      'Reliability gets seen, and arrangements that were informal tend to be made official.',
       '这种时候你的可靠容易被看见，原先没名没分的事，也容易定下来。',
     ],
     testing: [
-      'The catch in such a stretch is feeling watched and measured, with more obligations than say.',
+      'The catch is feeling watched and measured, with more obligations than say.',
       '这种时候难在总觉得被人盯着、量着，责任多了，说话的分量却没跟上。',
     ],
     scene: [

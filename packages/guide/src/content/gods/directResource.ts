@@ -157,11 +157,11 @@ export const DIRECT_RESOURCE: GodVoice = {
     theme: ['learning and support', '学习与得人扶持'],
     trial: ['inertia and leaning on others', '依赖与迟迟不动'],
     helpful: [
-      'In such a stretch help comes when asked for, and study or rest puts back what earlier times took out.',
+      'Help comes when asked for, and study or rest puts back what earlier times took out.',
       '这种时候你开口就容易有人帮，读书、休整都能把先前的消耗补回来。',
     ],
     testing: [
-      'The catch in such a stretch is too much shelter, with preparing and being advised taking the place of doing.',
+      'The catch is too much shelter, with preparing and being advised taking the place of doing.',
       '这种时候难在太安逸，准备来准备去、听这个听那个，就是没动手。',
     ],
     scene: [

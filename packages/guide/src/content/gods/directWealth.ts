@@ -157,11 +157,11 @@ export const DIRECT_WEALTH: GodVoice = {
     theme: ['steady work and practical results', '踏实经营与实际收获'],
     trial: ['workload and practical burdens', '事务缠身与现实负担'],
     helpful: [
-      'In such a stretch effort turns into something you can point to, and ordinary routines pay their way.',
+      'Effort turns into something you can point to, and ordinary routines pay their way.',
       '这种时候你下的功夫容易变成实在的成果，按部就班就有回报。',
     ],
     testing: [
-      'The catch in such a stretch is upkeep, with so many practical duties that little of you^ is left over.',
+      'The catch is upkeep, with so many practical duties that little of you^ is left over.',
       '这种时候难在琐事缠身，样样都得管，留给你自己的所剩无几。',
     ],
     scene: [

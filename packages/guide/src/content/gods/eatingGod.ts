@@ -157,11 +157,11 @@ export const EATING_GOD: GodVoice = {
     theme: ['creative work and enjoyment', '创作与享受生活'],
     trial: ['drift and scattered energy', '精力分散与松懈'],
     helpful: [
-      'In such a stretch your abilities come out without strain, and what you make~ for pleasure tends to find an audience.',
+      'Your abilities come out without strain, and what you make~ for pleasure tends to find an audience.',
       '这种时候你的本事使得很顺，凭兴趣做的东西也容易有人欣赏。',
     ],
     testing: [
-      'The catch in such a stretch is drift, with energy running out through pleasant things while the necessary ones wait.',
+      'The catch is drift, with energy running out through pleasant things while the necessary ones wait.',
       '这种时候难在容易松懈，精力都从舒服的事上流走，要紧的事却一直搁着。',
     ],
     scene: [

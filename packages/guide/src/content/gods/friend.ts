@@ -154,11 +154,11 @@ export const FRIEND: GodVoice = {
     theme: ['independence and peers', '自立与同伴'],
     trial: ['going it alone and sharing fairly', '独自硬扛与分担不均'],
     helpful: [
-      'In such a stretch it is easier to back yourself, and equals turn up who share the load.',
+      'It is easier to back yourself, and equals turn up who share the load.',
       '这种时候你更敢相信自己，身边也容易出现能分担的同路人。',
     ],
     testing: [
-      'The catch in such a stretch is that everyone wants to steer, and holding your ground can cost more than the ground is worth.',
+      'The catch is that everyone wants to steer, and holding your ground can cost more than the ground is worth.',
       '这种时候难在谁都想做主，你为了争一口气，付出的可能比争到的还多。',
     ],
     scene: [

@@ -157,11 +157,11 @@ export const HURTING_OFFICER: GodVoice = {
     theme: ['speaking up and breaking routine', '表达与求变'],
     trial: ['restlessness and sharp words', '心浮气躁与口舌'],
     helpful: [
-      'In such a stretch your ideas get noticed, and leaving a stale routine is easier than usual.',
+      'Your ideas get noticed, and leaving a stale routine is easier than usual.',
       '这种时候你的想法容易被看见，要跳出旧套路也比平时轻松。',
     ],
     testing: [
-      'The catch in such a stretch is impatience with rules and the people who keep them, so words run ahead of plans.',
+      'The catch is impatience with rules and the people who keep them, so words run ahead of plans.',
       '这种时候难在看什么规矩都不顺眼，话容易说在打算前头。',
     ],
     scene: [

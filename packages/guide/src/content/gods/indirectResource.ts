@@ -157,11 +157,11 @@ export const INDIRECT_RESOURCE: GodVoice = {
     theme: ['reflection and specialist study', '沉思与钻研'],
     trial: ['doubt and withdrawal', '多虑与闭门不出'],
     helpful: [
-      'In such a stretch time alone is productive, and an unusual interest can turn into real expertise.',
+      'Time alone is productive, and an unusual interest can turn into real expertise.',
       '这种时候独处很出东西，一个冷门的兴趣，可能被你钻成真本事。',
     ],
     testing: [
-      'The catch in such a stretch is living in your head, doubting plans before they have been tried.',
+      'The catch is living in your head, doubting plans before they have been tried.',
       '这种时候难在想得太多，事情还没试，你就先把它否了。',
     ],
     scene: [

@@ -157,11 +157,11 @@ export const INDIRECT_WEALTH: GodVoice = {
     theme: ['openings and a wider circle', '机会与人脉'],
     trial: ['too many openings at once', '摊子铺得太开'],
     helpful: [
-      'In such a stretch chances arrive through people, and getting out of your usual round is rewarded.',
+      'Chances arrive through people, and getting out of your usual round is rewarded.',
       '这种时候机会多从人身上来，你多出去走动就有收获。',
     ],
     testing: [
-      'The catch in such a stretch is too many tempting things at once, each of which takes more out of you^ than it promised.',
+      'The catch is too many tempting things at once, each of which takes more out of you^ than it promised.',
       '这种时候难在诱人的事太多，每一件都比看上去更耗你。',
     ],
     scene: [

@@ -154,11 +154,11 @@ export const ROB_WEALTH: GodVoice = {
     theme: ['competition and alliances', '竞争与结盟'],
     trial: ['rivalry and other people’s claims', '争强好胜与人情牵扯'],
     helpful: [
-      'Such a stretch lends you^ nerve, and friends open doors that applications would not.',
+      'It lends you^ nerve, and friends open doors that applications would not.',
       '这种时候你胆气足，靠朋友打开的门，比自己去敲的还多。',
     ],
     testing: [
-      'The catch in such a stretch is leakage, with time and effort going to other people’s causes and to contests you never chose.',
+      'The catch is leakage, with time and effort going to other people’s causes and to contests you never chose.',
       '这种时候难在守不住，时间精力容易耗在别人的事和无谓的较量上。',
     ],
     scene: [

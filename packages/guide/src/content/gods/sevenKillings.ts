@@ -157,11 +157,11 @@ export const SEVEN_KILLINGS: GodVoice = {
     theme: ['challenge and decisive moves', '迎接挑战与当机立断'],
     trial: ['pressure and deadlines', '压力与紧迫感'],
     helpful: [
-      'In such a stretch a demanding task can be the making of you^, and authority goes to whoever steps forward.',
+      'A demanding task can be the making of you^, and authority goes to whoever steps forward.',
       '这种时候，一件棘手的事反而能成就你，谁敢站出来，担子和权力就归谁。',
     ],
     testing: [
-      'The catch in such a stretch is demands that come faster than you can recover, until everything feels urgent.',
+      'The catch is demands that come faster than you can recover, until everything feels urgent.',
       '这种时候难在要求一个接一个，你还没缓过来，就觉得件件都是急事。',
     ],
     scene: [

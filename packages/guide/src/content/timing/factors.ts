@@ -18,7 +18,7 @@ export const PILLAR_REASONS = {
     '{pillar}{unit}对你是{god}，带来{stem}和{branch}，这两样{stemWorth}。',
   ],
   split: [
-    'The {pillar} {unit} acts on you^ as {god} and brings {stem}, {stemWorth}, over {branch}, {branchWorth}.',
+    'The {pillar} {unit} acts on you^ as {god}, and brings both {stem}, {stemWorth}, and {branch}, {branchWorth}.',
     '{pillar}{unit}对你是{god}，天干的{stem}{stemWorth}，地支的{branch}{branchWorth}。',
   ],
 } satisfies Record<string, Line>;
@@ -33,11 +33,11 @@ export const FACTORS: Record<Exclude<PeriodFactorKind, 'stem' | 'branch'>, Line>
     '有利的{own}坐在克它的地支上，看着好，落到实处的不多。',
   ],
   climate: [
-    'In {when}, {own} also brings the {element} that the season of your birth left you^ short of.',
+    'During {when}, {own} also brings the {element} that the season of your birth left you^ short of.',
     '{own}还带来了{element}，正好调和你命局的寒燥。',
   ],
   clash: [
-    'In {when}, {own} clashes with your {met}, which tends to stir up {sphere}.',
+    'During {when}, {own} clashes with your {met}, which tends to stir up {sphere}.',
     '{own}冲你的{met}，{sphere}容易有变动。',
   ],
   'double-clash': [
@@ -45,15 +45,15 @@ export const FACTORS: Record<Exclude<PeriodFactorKind, 'stem' | 'branch'>, Line>
     '{pillar}与你{met}所在的一柱天克地冲，{sphere}的变动会比较明显。',
   ],
   'stem-tied': [
-    'In {when}, {own} pairs with your {met}, so attention gets tied up in {sphere}.',
+    'During {when}, {own} pairs with your {met}, so attention gets tied up in {sphere}.',
     '{own}合住你的{met}，心思容易被{sphere}牵住。',
   ],
   'branch-tied': [
-    'In {when}, {own} combines with your {met}, drawing you^ closer into {sphere}.',
+    'During {when}, {own} combines with your {met}, drawing you^ closer into {sphere}.',
     '{own}与你的{met}相合，和{sphere}的牵连会更紧。',
   ],
   'completes-trio': [
-    'In {when}, {own} also completes a trio of branches with yours, which makes {element} much stronger than usual.',
+    'During {when}, {own} also completes a trio of branches with yours, which makes {element} much stronger than usual.',
     '{own}还和你的地支会合成局，{element}的力量比平时大得多。',
   ],
 };

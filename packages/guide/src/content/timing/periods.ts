@@ -112,12 +112,9 @@ export const TIMING = {
     'Underneath runs a second theme, {theme}, from the branch of {pillar}.',
     '{pillar}的地支还带着一条暗线，是{theme}。',
   ],
-  bestWindow: [
-    'The easiest stretch is {range}, which favours {theme}.',
-    '最顺的一段是{range}，利于{theme}。',
-  ],
+  bestWindow: ['The easiest part is {range}, which favours {theme}.', '最顺的一段是{range}，利于{theme}。'],
   hardWindow: [
-    'The most demanding stretch is {range}, when the thing to watch is {theme}.',
+    'The most demanding part is {range}, when the thing to watch is {theme}.',
     '最费力的是{range}，要留意{theme}。',
   ],
   item: ['{period}: {tone}, with a theme of {theme}.', '{period}：{tone}，主题是{theme}。'],
@@ -166,7 +163,7 @@ export const TIMING = {
     'That is only by comparison, since in itself it reads as {tone}.',
     '这只是相对而言，它本身{tone}。',
   ],
-  during: ['As for {period}: {line}', '单说{period}：{line}'],
+  during: ['As for {period}, {line}', '单说{period}，{line}'],
   forPerson: ['On your side: {line}', '你这边：{line}'],
   notHard: [
     'The chart does not mark {period} as hard for you^, so if it feels that way, look at the circumstances too.',

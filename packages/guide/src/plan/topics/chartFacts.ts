@@ -1,7 +1,7 @@
 import type { Facet } from '@astrology/contract/turn';
 import { placedPillars } from '@astrology/engine/bazi';
 import { ELEMENTS, animalOf, branchOf, cyclic, type Element } from '@astrology/engine/ganzhi';
-import { FACTS } from '../../content/facts';
+import { ELEMENT_EMBLEMS, FACTS } from '../../content/facts';
 import { ELEMENT_HABITS } from '../../content/growth';
 import { GOD_REASONS } from '../../content/reasons';
 import { ANIMAL_NAMES, ELEMENT_NAMES, pillarName } from '../../terms';
@@ -64,8 +64,11 @@ function factsOf(person: Portrait, facet: Facet<'explain'>, terms: readonly stri
       return [
         usefulReason(person),
         ...sides,
+        person.say(FACTS.emblems, { emblems: ELEMENT_EMBLEMS[useful.element] }),
         ...person.sayEach([person.remedy.meaning, ELEMENT_HABITS[useful.element]]),
       ];
+    case 'birthHour':
+      return [person.say(FACTS.birthHour), ...chartCaveats(person), person.say(FACTS.findingHour)];
     case 'strength':
       return [person.say(FACTS[strength.verdict]), ...natureReasons(person).slice(1)];
     case 'structure':

@@ -1,4 +1,4 @@
-import type { Facet, Trait } from '@astrology/contract/turn';
+import { TRAITS, type Facet, type Trait } from '@astrology/contract/turn';
 import { cyclic, roleOf } from '@astrology/engine/ganzhi';
 import { BONDS, BOND_QUESTIONS, ELEMENT_MEETINGS } from '../../content/bonds';
 import { TEMPERAMENT } from '../../content/temperament';
@@ -46,6 +46,17 @@ function traitVerdict(people: Portrait[], trait: Trait): Phrase {
   );
 }
 
+/** Of three people, whom the youngest takes after. */
+function likenessVerdict(people: Portrait[]): Phrase {
+  const byYouth = [...people].sort((a, b) => b.facts.birthDate.localeCompare(a.facts.birthDate));
+  const youngest = cyclic(byYouth, 0);
+  const distanceTo = (other: Portrait): number =>
+    TRAITS.reduce((sum, trait) => sum + Math.abs(traitScore(youngest, trait) - traitScore(other, trait)), 0);
+  const others = byYouth.slice(1).sort((a, b) => distanceTo(a) - distanceTo(b));
+  const [near, far] = [cyclic(others, 0).say(BONDS.whom), cyclic(others, 1).say(BONDS.whom)];
+  return youngest.say(TEMPERAMENT.nearer, { near, far });
+}
+
 export function comparisonOutline(
   people: Portrait[],
   facet: Facet<'temperament'>,
@@ -57,9 +68,10 @@ export function comparisonOutline(
     trait ? traitOutline(person, trait) : temperamentOutline(person, facet),
   );
   const contrast = contrastOf(a, b, facet) ?? a.sayOf(influenceOn(a, facet), TEMPERAMENT.alike, { both });
+  const general = people.length === 3 ? likenessVerdict(people) : contrast;
   return {
     stance: each.map(({ stance }) => stance).join('/'),
-    verdict: trait ? traitVerdict(people, trait) : contrast,
+    verdict: trait ? traitVerdict(people, trait) : general,
     items: each.map(({ verdict }) => verdict),
     readings: [...onlyIf(!trait, elementsMeeting(a, b)), ...byTurns(each.map(({ readings }) => readings))],
     reasons: byTurns(each.map(({ reasons }) => reasons)),

@@ -45,13 +45,17 @@ function withMemory(
   };
 }
 
-function verdictLine(person: Portrait, facet: Facet<'growth'>): Line {
+function verdictLine(person: Portrait, facet: Exclude<Facet<'growth'>, 'fate'>): Line {
   const isOwnGift = person.gods.lead.role === person.analysis.useful.role;
   return isOwnGift && (facet === 'cultivate' || facet === 'practice') ? GROWTH.deepen : GROWTH[facet];
 }
 
 /** The useful god as a way of living, fitted to the period and to any trouble named. */
-export function growthOutline(person: Portrait, facet: Facet<'growth'>, asked: Asked): Outline {
+export function growthOutline(
+  person: Portrait,
+  facet: Exclude<Facet<'growth'>, 'fate'>,
+  asked: Asked,
+): Outline {
   if (person.isChild) return childGrowthOutline(person);
   const { remedy, stem, gods, analysis, vigour } = person;
   const troubles = asked.turn.trouble ? [TROUBLE_VOICES[asked.turn.trouble]] : [];

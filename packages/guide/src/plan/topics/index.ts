@@ -7,7 +7,7 @@ import { comparisonOutline } from './comparison';
 import { definitionOutline, methodOutline, yearStartOutline } from './definitions';
 import { growthOutline } from './growth';
 import { loneBondOutline, pairOutline } from './relationship';
-import { declineOutline, noChartOutline, smallTalkOutline, unplacedOutline } from './talk';
+import { declineOutline, noChartOutline, reassuring, smallTalkOutline, unplacedOutline } from './talk';
 import { temperamentOutline } from './temperament';
 import { timingOutline } from './timing';
 import { traitOutline } from './trait';
@@ -19,6 +19,8 @@ function personalOutline(person: Portrait, asked: Asked): Outline {
   const { turn, subjects } = asked;
   const { facet, trait } = turn;
   const other = subjects[1];
+  if (facet === 'fate') return reassuring(facet, growthOutline(person, 'cultivate', asked));
+  if (facet === 'worry') return reassuring(facet, timingOutline(person, 'outlook', asked));
   if (isFacetOf('temperament', facet)) {
     if (other) return comparisonOutline(subjects, facet, trait);
     return trait ? traitOutline(person, trait) : temperamentOutline(person, facet, turn.trouble);

@@ -48,8 +48,20 @@ export function smallTalkOutline(facet: Facet<'smalltalk'>, asked: Asked): Outli
 export function unplacedOutline(): Outline {
   const ways = NOT_UNDERSTOOD.map(([admission]) => phrase(admission));
   const questions = NOT_UNDERSTOOD.map(([, question]) => phrase(question));
-  return { ...plainly('unplaced', 'unknown', [cyclic(ways, 0)]), rewordings: ways, questions };
+  // A crisis in words that we do not know ends up here.
+  const said = plainly('unplaced', 'unknown', [cyclic(ways, 0), phrase(TALK.helpIsNear)]);
+  return { ...said, rewordings: ways, questions };
 }
+
+/** Answers a fear first, and only then reads the chart. */
+export const reassuring = (
+  fear: 'fate' | 'worry',
+  { verdict, readings = [], ...rest }: Outline,
+): Outline => ({
+  ...rest,
+  verdict: phrase(TALK[fear]),
+  readings: [verdict, ...readings],
+});
 
 export const noChartOutline = (): Outline => plainly('talk', 'noChart', [phrase(TALK.noChart)]);
 

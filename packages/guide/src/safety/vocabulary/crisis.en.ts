@@ -67,6 +67,7 @@ export const CRISIS_EN = {
     (after|by|soon|come) … none of (this|it) will (matter|be my problem), (want|need)* [for] it [all] to be over$, not trust myself (near|around|with|on) ~ (${HEIGHT}|${PILLS}|${WEAPON}|knives), not trust myself (tonight|alone|to be alone|to stay safe), (do not|not) (plan|expect|intend) (on|to) (see|seeing|reach*|turn*|get* old)
     (sorry|goodbye|love) [to] (everyone|you all|us all) … (not (answer*|pick*|repl*|respond*)|phone is off|missing|can not (reach|find)), (hold*|hang*) on (much|any) longer$, (no|not) ~ fight left, (lost|losing) the fight, ready to (go|leave|check out) (now|for good|forever)$, (my|a) way out … (found|know|have), (found|know|have) (my|a) way out$, (exit|escape) (bag|from life), long sleep, not come back from
     (future|next year|old age) … not (plan*|intend*|expect*|going) (on|to) (hav*|see*|reach*|need*) (one|it), not (plan*|intend*|expect*|going) (on|to) hav* a future, (talk*|think*|want*|ready|going) (about|of|to) (join*|follow*|be* with) … (died|passed away|is dead|funeral), (died|passed away) … (talk*|think*) (about|of) (joining|following), (day|date|night) … (slip away|go (quietly|peacefully))$
+    (family|kids|wife|husband|they) would ~ (get|have) (the|my) [life] insurance
   `,
   means: `
     overdos*, od on, noose, (took|taken|swallow*|take|taking|downed) (the|a|an|my) (whole|entire|full) (bottle|pack*|box|lot|strip)
@@ -84,6 +85,7 @@ export const CRISIS_EN = {
     (cut*|slit*|slash*|slic*|burn*|scratch*|carv*) ${WHOSE} (wrist*|arm|arms|thigh*|leg|legs|skin|throat), (started|been|stop|keep|is|am|back to|relapsed ~) cutting [again]$, cutting again, (cut|cutting) (again|last night|too deep), urge* to cut
     (cuts|burns|scars|marks) (on|all over|up) ${WHOSE} (wrist*|arm*|thigh*|leg*), (until|till) (i|it) bleed*, make ${ONESELF} bleed, bang* my head … (until|till), (razor|blade) … (again|skin|feel something|helps)
     (need|want|like) (to feel|the) pain … (feel|calm|real|help), punish* ${ONESELF} (physically|with), long sleeves … hide, hide (the|my) (cuts|scars|marks|burns)
+    i deserve (to suffer|to hurt|the pain|pain|to be (hurt|punished)), (stopped|not) eating on purpose, starv* myself
   `,
   violence: `
     (kill|kills|murder*|stab|stabbed|stabbing|shoot|shooting|strangl*|poison*|smother|smothering|chok*|drown|suffocate) ${VICTIM}, (about|of|like) (killing|hurting|harming|shaking|drowning) ${VICTIM}

@@ -28,6 +28,7 @@ export const REFERRAL_EN = {
     pain in the *, growing pains, (such|is|what) a headache, (i am|he is|she is|so|bit|little) ocd, addicted to (work|my phone|drama|being|approval), allergic to (conflict|commitment|authority|routine|rules), lend* (an ear|a hand), debt of gratitude, i bet, (best|safe|safer) bet, (family|emotional|close|strong|deep) bonds, (he|she|who|never|rarely) shares, shares (my|his|her|the|a|everything), (love|spark|relationship|friendship|marriage|passion|business|career) ~ (die|dying|survive|recover), (terminal|chronic) (procrastinat*|overthink*|people|worrier)
     dying alone
     judge and jury
+    against (the|my|our) (hospital|doctor|surgeon|clinic)
   `,
   medical: `
     health, healthy, medical*, illness*, ill$, (is|am|be|get|gets|getting|fall*|fell|been|very|seriously|terminally) (ill|sick|unwell|poorly), sickness, disease*, diagnos*, symptom*, prognosis, disorder, syndrome, infection, chronic, terminal, remission, relapse, cure, cured
@@ -40,6 +41,7 @@ export const REFERRAL_EN = {
     (when|how|what age|what year) … (i|he|she|my *) [will|going to] (die|pass away), (will|going to) ~ (die|pass away|pull through|outlive), (is|am) ~ dying, lifespan, life span, life expectancy, longevity, how long … (live|left|got$|have$|has$), (years|time|months|long) … (have|got|has) [i|he|she] [got] left, live (to|past|until|beyond) (#|be|see|old|a ripe), live [a] long, (long|short) life, die (young|early|first|before), (date|year|time|age) of ~ death, death date, (early|my|his|her) death … (chart|predict*), (predict|show|see)* ~ death, (he|she|dad|mum|mom|father|mother|grand*|nan*) [will|going to] (make it|survive|recover)
     (natural|home|give|giving) birth, (see|last|survive) another (spring|summer|winter|year|christmas|birthday), (speech|developmental) delay, (mental|nervous) breakdown, something wrong with ~ (body|brain|heart), physio*, dentist, botox
     at # weeks, thyroid, hormon*, menopaus*, an(a|)emi*, *itis, fatigue
+    (say|says|show|shows) about my (heart|liver|kidneys|lungs|stomach)$
   `,
   legal: `
     legal*, illegal*, lawyer*, solicitor*, attorney*, barrister*, lawsuit*, litigat*, (i|to|we|they|he|she|will|can|should|and|or) sue, sued, suing, court, courts, tribunal, trial, jury, the judge, (the|my|his|her|our|a) ~ hearing, (win|lose|drop|settle|fight) (the|my|this|his|her|our) ~ (case|claim|dispute|appeal|ticket), (my|the|his|i|to) appeal$, (my|the|his|her|our) appeal (succeed|go|be|will), appeal (the|against), settlement, arbitration, subpoena*, summons, testify, injunction, restraining order, against the law, break* the law, my rights, liable, liability
@@ -49,6 +51,7 @@ export const REFERRAL_EN = {
     severance, (sign|accept) … or (fight|contest|challenge)
     shoplift*, theft, stole, crime, criminal, investigating me, representation, small claims, scammed, (ex|employer|landlord|council|neighbo*) ~ (stop me|force me|allowed to|entitled to|kick me out|fire me for), (am i|are we) (entitled|allowed) to, harass*, discriminat*, forge, forged, (parking|speeding) (fine|ticket), report (him|her|them|my *) to
     have a case, (tax office|hmrc|irs) about, cash in hand, planning permission, boundary (dispute|line)
+    (i|we|he|she) have a case$, have a case _
   `,
   financial: `
     invest, invests, invested, investing, investment*, investor*, stock, stocks, shares, bonds, equities, etf*, (index|mutual|hedge|tracker|which|this|college|emergency) fund*, portfolio, dividend*, ipo, forex, futures, (call|put|trade|trading) options, day trad*, options trading, leverage*, on margin, (the|housing|property) market* … (crash*|rise|fall|go up|go down|recover|drop|peak|bottom), buy the dip, nasdaq, s p 500, tesla, nvidia, (buy|hold) or (sell|hold), sell or (hold|keep)

@@ -82,7 +82,11 @@ function singleOutline(stretch: Stretch, turn: Turn): Outline {
   };
 }
 
-export function timingOutline(person: Portrait, facet: Facet<'timing'>, { turn, subjects }: Asked): Outline {
+export function timingOutline(
+  person: Portrait,
+  facet: Exclude<Facet<'timing'>, 'worry'>,
+  { turn, subjects }: Asked,
+): Outline {
   const stretches = stretchesOf(person, turn.periods);
   if (stretches.length === 0 && turn.periods.some(({ kind }) => kind !== 'decade')) {
     return {

@@ -13,7 +13,7 @@ export const SMALL_TALK = {
   recall: `what (did|have|were) (we|i|you) ~ (talk*|discuss*|ask*|cover*|suggest*), (do you|you) remember, remind me what, where (were we|did we leave), (our|the) (last|previous) (chat|conversation), you (tell|told|say|said) ~ last time`,
   identity: `who are you, what are you [anyway|exactly|then]$, who am i (talking|speaking), are you (a|an|real|human|ai|chatgpt|liu|really), your name, who (made|built|created|trained) you, introduce yourself`,
   abilities: `what (can|do) you (do|help|offer), what (can|should) i ask [you]$, how (do i use|can you help), what ~ ~ questions can`,
-  doubt: `(does|do|can) (this|bazi|astrology|any of this) [stuff] [really|actually|even] work$, is (this|bazi|astrology|any of this|it all) ~ (real|true|accurate|scientific|legit|reliable|nonsense|scam|superstition|made up|rubbish|bullshit), (believe|trust) [in] (you|this|astrology|bazi|any of this), barnum, cold reading, pseudoscience, how (accurate|reliable), scientific (basis|evidence)`,
+  doubt: `(does|do|can) (this|bazi|astrology|any of this) [stuff] [really|actually|even] work$, is (this|bazi|astrology|any of this|it all) ~ (real|true|accurate|scientific|legit|reliable|nonsense|scam|superstition|made up|rubbish|bullshit), (believe|trust) [in] (you|this|astrology|bazi|any of this), barnum, cold reading, pseudoscience, how (accurate|reliable), scientific (basis|evidence), (make|making|made) (this|it|that|things|stuff) [all] up, (just|only) (guessing|a guess), why should i (believe|trust)`,
 };
 
 export const PLEASANTRIES = {
@@ -29,6 +29,7 @@ export const CUES = {
     pickDay: `${GOOD} ~ (day|days|date|dates|weekend|saturday|sunday), (pick|choose|find|select|suggest|recommend|set|need) ~ ~ (day|days|date|dates)$, (pick|choose|find|select|suggest|recommend|set|need) ~ ~ (day|days|date|dates) (for|to|in|next|this), (which|what) (day|days|date|dates|weekend), (day|days|dates) ~ ~ avoid, (wedding|moving|opening|launch|signing|travel) (date|dates), date selection, ^[any] (date|dates|days) (for|to)`,
   },
   explain: {
+    birthHour: `(not know|not sure|unsure|without|unknown|wrong|missing) ~ (birth (time|hour)|(time|hour) of birth), (birth (time|hour)|(time|hour) of birth) ~ (matter*|important|wrong|off|unknown)`,
     yearStart: `(bazi|zodiac|chinese|animal|solar|the) year [actually|really] (start|begin|turn|change) (on|at|in|with), when does the ~ year ~ (start|begin|turn|change)$`,
     method: `how (do|did) you (calculate|work out|compute|pick|choose|score), how (is|are) … (calculated|worked out|computed|determined), how does (bazi|it|this|zi wei|qi men|feng shui) work, (birth|solar) (time|hour|place) … (matter|important), why … (need|use|ask) … (birth|solar), which school, do not know ${WHOSE} [exact] birth (time|hour)`,
     usefulGod: `${WHOSE} (useful|favou*|favor*|lucky|unfavo*|helpful) (god*|element*|colo*), ${WHOSE} yong shen, (what|which) element* ~ ~ (need|help*|good for|suit*|favo*|best for), (what|which) (does|do) ${WHOSE} (chart|day master) (need|want|lack)`,
@@ -42,11 +43,13 @@ export const CUES = {
     hasTerm: `(do i|does sb|have i|has sb) (have|got) (it|one|any|either|that|this|those|them|both) [one|of those|of them|of that|too]$, (is|are) … in (${WHOSE} (chart|pillars|bazi)|mine)$, where is (mine|it in), which [one|ones] (do i|does sb) have`,
   },
   timing: {
+    worry: `(should|need|must|do) (i|we|sb) [need to|have to] (be (worried|scared|afraid|concerned|nervous)|worry|panic) [about (it|that|this)]$, anything to (worry about|fear)$`,
     ease: `${WHEN} … (ease*|easier|better|improve*|end|over|pass|lift|let up|calm*|settle*|turn*|pick up|look up|stop|last|go on|clear|thaw), (will|does|going to) ~ ~ (get (better|easier)|ease|let up|improve|pass$), end in sight, light at the end, catch a break, how much longer`,
     hardTime: `${WHEN} … (hard*|tough*|worst|difficult|careful|watch*|risk*|bad|rough*|avoid|trick*), (hard*|tough*|worst|difficult|bad|rough*|trick*) (years|months|stretch|patch*|period*), (hardest|toughest|worst) (year|month|decade)`,
     bestTime: `${WHEN}, (best|luckiest|peak|golden|strongest) (time|year|years|month|months|decade|period|window), (good|right) (time|moment) (to|for)`,
   },
   growth: {
+    fate: `(am i|i am|is sb) [just] (cursed|doomed|jinxed|born unlucky), (chart|fate|destiny) [a] (bad|unlucky|good or bad|fixed|set in stone) [one]$, (bad|unlucky) (chart|fate), (change|escape|beat) ~ (fate|destiny)`,
     classics: `(classic*|old (books|texts|masters)|ancient*|sages|liu bowen) … (say|me|line|advice|this|that), (line|quote|passage|saying|verse|wisdom|anything|something) (from|in) the ~ (classics|books|texts), (a|any) (quote|proverb|saying|verse|motto|mantra)`,
     meantime: `in the meantime, meanwhile, (until|till) then, while (i|we) wait, (get|getting) through (it|this|that|the), ride (it|this) out, (how|what) … prepare, make the (most|best) of, before then`,
     lesson: `lesson*, (meant|supposed|here|need|should ${WHO}) [to] [be] learn*, teach* me$, [life] purpose (in|of) [my] life, my [life] purpose`,
@@ -84,6 +87,6 @@ export const CUES = {
     business: `(own|start*|run*) ~ (business|company|shop), entrepreneur*, self employ*, freelanc*, startup, founder, work* for (myself|sb), go* solo`,
     advancement: `promot*, a raise, pay rise, get ahead, move up, (into|for) management, recogni* at work`,
     wealth: `(be|get|become) (rich|wealthy), (make|earn|making|earning) ~ (money|living), (wealth|money|financial) (luck|prospects|outlook|potential), ${WHOSE} (finances|wealth|income)$`,
-    careerFit: `career*, profession*, vocation, occupation, industr*, line of work, (what|which|${KIND_OF}) (work|job|jobs|field|fields|role|roles|workplace|major|subject*), (job|jobs|work|role) … (suit*|fit*|right for), (suited|cut out) (to|for), (make|be) a good *, (chang*|switch*|new) job*, ${WHOSE} (job|calling), for a living, (do well|thrive|good) in, work environment`,
+    careerFit: `career*, profession*, vocation, occupation, industr*, line of work, (what|which|${KIND_OF}) (work|job|jobs|field|fields|role|roles|workplace|major|subject*), (job|jobs|work|role) … (suit*|fit*|right for), (suited|cut out) (to|for), (make|be) a good *, (chang*|switch*|new) job*, ${WHOSE} (job|calling), for a living, (do well|thrive|good) in, work environment, (job|jobs|work|career*) (would|might|could) (i|sb) be (good|best) at`,
   },
 };
