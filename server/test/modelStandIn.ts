@@ -52,7 +52,7 @@ function speakerOn(response: ServerResponse, dialect: (typeof DIALECTS)[Dialect]
   };
   return {
     /** Sends the text a few characters at a time, as tokens come. */
-    say: (text: string) => send(text.match(/.{1,3}/gsu).map(dialect.words)),
+    say: (text: string) => send(text.match(/.{1,3}/gsu)?.map(dialect.words) ?? []),
     think: (text: string) => send([dialect.thought(text)]),
     finish: () => end(dialect.ending),
     fail: () => end(dialect.failure),
