@@ -5,7 +5,6 @@ export const QUOTE_LENGTH = 2000;
 
 /** The original alone, or the edition that a rendering in that language carries. */
 export const editionIdSchema = z.enum(['original', ...LANGUAGES]);
-export type EditionId = z.infer<typeof editionIdSchema>;
 
 const bilingualSchema = z.object({ en: z.string().max(200), zh: z.string().max(200) });
 const positionSchema = z.int().min(0).max(1_000_000);

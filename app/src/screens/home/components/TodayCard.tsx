@@ -8,17 +8,16 @@ import {
 } from '@astrology/engine/calendar';
 import { epochDayOf, type CivilDate } from '@astrology/engine/civil';
 import { labelOf, lunarDateName, pillarName, solarTermName } from '@astrology/guide/terms';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
-import { RADIUS, SPACE, useAppTheme } from '../../../constants/theme';
+import { HeroCard } from '../../../components/ui/HeroCard';
+import { SPACE } from '../../../constants/theme';
 import { formatDate } from '../../../helpers/dates';
 import { useLanguage } from '../../../helpers/i18n';
 
 export function TodayCard({ today }: { today: CivilDate }): ReactElement {
-  const { palette } = useAppTheme();
   const { t } = useTranslation('home');
   const language = useLanguage();
   const day = epochDayOf(today);
@@ -30,12 +29,7 @@ export function TodayCard({ today }: { today: CivilDate }): ReactElement {
     ['day', dayPillarOf(day)],
   ] as const;
   return (
-    <LinearGradient
-      colors={[palette.heroFrom, palette.heroTo]}
-      start={[0, 0]}
-      end={[1, 1]}
-      style={styles.hero}
-    >
+    <HeroCard>
       <AppText size="small" tone="onHero">
         {formatDate(today, language, 'longDate')}
       </AppText>
@@ -61,12 +55,11 @@ export function TodayCard({ today }: { today: CivilDate }): ReactElement {
           </View>
         ))}
       </View>
-    </LinearGradient>
+    </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { borderRadius: RADIUS.hero, padding: SPACE.xl, gap: SPACE.xs },
   pillars: { flexDirection: 'row', gap: SPACE.sm, paddingTop: SPACE.md },
   pillar: { flex: 1, justifyContent: 'space-between' },
 });

@@ -144,14 +144,6 @@ export const CONFUCIAN = {
       '懂一件事不如喜欢它，喜欢它又不如乐在其中。',
     ],
   ),
-  ownShare: classicIdea(
-    ['lun-yu', '卫灵公篇', '躬自厚而薄责于人'],
-    ['book 15', '卫灵公'],
-    [
-      'Asking much of oneself and little of others keeps resentment at a distance.',
-      '多要求自己，少责备别人，怨气自然就远了。',
-    ],
-  ),
   leaveUndone: classicIdea(
     ['meng-zi', '离娄章句下 · 第八节', '人有不为也，而后可以有为'],
     ['book 4B', '离娄下'],
