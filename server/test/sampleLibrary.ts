@@ -7,7 +7,7 @@ import { importLibrary } from '../src/library/import/importLibrary';
 // Written for these tests in the shape of each source's format. Only the cited phrases are from a real book.
 const LONG = '春木得水而荣，秋金遇火成器，冬水见日则温，夏火逢泉乃和。';
 export const SAMPLE_FILES = {
-  'plain.txt': `四时论\n目录\n卷一\n卷二\n　　四时论卷一\n　　${LONG}癸水见七杀#1，宜静。\n广告\n　　四时论卷一竟\n　　四时论卷二\n　　${LONG}其\ue123未详。`,
+  'plain.txt': `四时论\n目录\n卷一\n卷二\n\u3000\u3000四时论卷一\n\u3000\u3000${LONG}癸水见七杀#1，宜静。\n广告\n\u3000\u3000四时论卷一竟\n\u3000\u3000四时论卷二\n\u3000\u3000${LONG}其\ue123未详。`,
   'first/text.txt': '客曰： 何以养木？ \n主人曰：&lt;顺&gt;<strong>其时</strong>而已。',
   'first/bitext.txt':
     '古文：客曰： 何以养木？\n现代文：客人问：怎样养树？\n\n古文：主人曰：顺其时而已。\n现代文：主人说：顺着时令罢了。\n',
