@@ -1,5 +1,5 @@
 import { cyclic, mod } from './cycle';
-import { branchAt, indexOfSign, stemAt, type Branch, type Stem } from './signs';
+import { branchAt, indexOfSign, indexOfSignIn, stemAt, type Branch, type Stem } from './signs';
 
 export type Pillar = `${Stem}${Branch}`;
 
@@ -25,8 +25,9 @@ export const PILLARS: readonly Pillar[] = Array.from(
 );
 
 export const pillarAt = (index: number): Pillar => cyclic(PILLARS, index);
-export const stemOf = (pillar: Pillar): Stem => pillar.charAt(0) as Stem;
-export const branchOf = (pillar: Pillar): Branch => pillar.charAt(1) as Branch;
+// charAt would make a new string, which every table keyed by sign must then hash.
+export const stemOf = (pillar: Pillar): Stem => stemAt(indexOfSignIn(pillar, 0));
+export const branchOf = (pillar: Pillar): Branch => branchAt(indexOfSignIn(pillar, 1));
 export const isPillar = (text: string): text is Pillar => (PILLARS as readonly string[]).includes(text);
 
 export function indexOfPillar(pillar: Pillar): number {

@@ -35,8 +35,10 @@ const SIGN_ELEMENTS = { ...tabulate(STEMS, (_, index) => cyclic(ELEMENTS, index 
 
 export const stemAt = (index: number): Stem => cyclic(STEMS, index);
 export const branchAt = (index: number): Branch => cyclic(BRANCHES, index);
+export const indexOfSignIn = (text: string, position: number): number =>
+  INDEX_BY_CODE[text.charCodeAt(position)] ?? 0;
 /** A stem's place from 甲, or a branch's from 子, counted from 0. */
-export const indexOfSign = (sign: Sign): number => INDEX_BY_CODE[sign.charCodeAt(0)] ?? 0;
+export const indexOfSign = (sign: Sign): number => indexOfSignIn(sign, 0);
 export const elementOf = (sign: Sign): Element => SIGN_ELEMENTS[sign];
 export const isYang = (sign: Sign): boolean => indexOfSign(sign) % 2 === 0;
 export const animalOf = (branch: Branch): Animal => cyclic(ANIMALS, indexOfSign(branch));
