@@ -26,9 +26,20 @@ test('agrees with iztro’s whole astrolabe and its horoscope', () => {
       for (const theirs of whole.palaces) {
         const ours = palaceOn(chart, theirs.earthlyBranch as Branch);
         expect(ours).toMatchObject({ name: theirs.name.replace('仆役', '交友'), stem: theirs.heavenlyStem });
+        expect(ours.decadeFrom).toBe(theirs.decadal.range[0]);
         expect(palaceNamed(chart, ours.name)).toBe(ours);
-        expect(ours.stars.map(({ name }) => [name, transformationOf(name, chart.lunarYear)])).toEqual(
-          [...theirs.majorStars, ...theirs.minorStars].map(({ name, mutagen }) => [name, mutagen || null]),
+        expect(
+          ours.stars.map(({ name, brightness }) => [
+            name,
+            brightness,
+            transformationOf(name, chart.lunarYear),
+          ]),
+        ).toEqual(
+          [...theirs.majorStars, ...theirs.minorStars].map(({ name, brightness, mutagen }) => [
+            name,
+            brightness || null,
+            mutagen || null,
+          ]),
         );
       }
       const year = chart.lunarYear + 33;

@@ -1,20 +1,15 @@
-import { astro, star } from 'iztro';
+import { astro } from 'iztro';
 import type { Gender } from '../../bazi';
 import { chartDayAt, lunarDateOf } from '../../calendar';
 import { HOUR_MS, dateOfEpochDay, type WallTime } from '../../civil';
-import { BRANCHES, cyclic, indexOfSign, mod, shiftBranch, type Stem } from '../../ganzhi';
-import type { ZiweiChart, ZiweiPalace, ZiweiStar } from '../chart';
-import { ZIWEI_PALACES, type Bureau } from '../names';
+import { BRANCHES, cyclic, indexOfSign, isYang, mod, pillarOfYear, shiftBranch } from '../../ganzhi';
+import { stemAt, stemOf, type Stem } from '../../ganzhi';
+import type { ZiweiChart, ZiweiPalace } from '../chart';
+import { BUREAUS, ZIWEI_PALACES, type Bureau } from '../names';
+import { majorPlateOf, minorPlateOf } from './plates';
 
 /** iztro lists palaces from 寅. */
 const FIRST_BRANCH = '寅';
-
-type Plate = ReturnType<typeof star.getMajorStar>;
-const majorPlates: Plate[] = [];
-
-/** The major stars all follow 紫微, so there are only twelve plates, and iztro is slow to lay one out. */
-const majorPlateOf = (birth: Parameters<typeof star.getMajorStar>[0]): Plate =>
-  (majorPlates[star.getStartIndex(birth).ziweiIndex] ??= star.getMajorStar(birth));
 
 /**
  * Casts from a birth's true solar time. A birth after 23:00 is passed as the next day's first hour, because
@@ -24,30 +19,32 @@ const majorPlateOf = (birth: Parameters<typeof star.getMajorStar>[0]): Plate =>
 export function castZiwei(solar: WallTime, gender: Gender): ZiweiChart {
   const day = chartDayAt(solar);
   const timeIndex = mod(Math.floor((solar + HOUR_MS) / (2 * HOUR_MS)), 12);
-  const birth = { solarDate: dateOfEpochDay(day), timeIndex, gender, fixLeap: true };
+  const birth = { solarDate: dateOfEpochDay(day), timeIndex, fixLeap: true };
+  const lunarYear = lunarDateOf(day).year;
+  const year = pillarOfYear(lunarYear);
   const { soulIndex, bodyIndex, heavenlyStemOfSoul, earthlyBranchOfSoul } = astro.getSoulAndBody(birth);
-  const plates = [majorPlateOf(birth), star.getMinorStar(birth.solarDate, timeIndex, birth.fixLeap)];
-  const { decadals } = astro.getHoroscope(birth);
+  const bureau = astro.getFiveElementsClass(heavenlyStemOfSoul, earthlyBranchOfSoul) as Bureau;
+  const plates = [majorPlateOf(birth), minorPlateOf(birth, year)];
 
-  // iztro types each name as any of its six languages; it answers in Simplified Chinese unless told otherwise.
+  // 大限 opens in the life palace at the bureau's number, and runs forward for yang-year men and yin-year women.
+  const firstAge = BUREAUS.indexOf(bureau) + 2;
+  const direction = isYang(stemOf(year)) === (gender === 'male') ? 1 : -1;
+
   const palaces = BRANCHES.map((branch): ZiweiPalace => {
-    const index = indexOfSign(branch) - indexOfSign(FIRST_BRANCH);
-    const { heavenlyStem, range } = cyclic(decadals, index);
-    const stars = plates
-      .flatMap((plate) => cyclic(plate, index))
-      .map(({ name, brightness }) => ({ name, brightness: brightness || null }) as ZiweiStar);
+    const index = mod(indexOfSign(branch) - indexOfSign(FIRST_BRANCH), 12);
+    const fromLife = index - soulIndex;
     return {
-      name: cyclic(ZIWEI_PALACES, soulIndex - index),
-      stem: heavenlyStem as Stem,
+      name: cyclic(ZIWEI_PALACES, -fromLife),
+      stem: stemAt(indexOfSign(heavenlyStemOfSoul as Stem) + fromLife),
       branch,
-      stars,
-      decadeFrom: range[0],
+      stars: plates.flatMap((plate) => cyclic(plate, index)),
+      decadeFrom: firstAge + 10 * mod(direction * fromLife, 12),
     };
   });
   return {
     gender,
-    lunarYear: lunarDateOf(day).year,
-    bureau: astro.getFiveElementsClass(heavenlyStemOfSoul, earthlyBranchOfSoul) as Bureau,
+    lunarYear,
+    bureau,
     lifeBranch: shiftBranch(FIRST_BRANCH, soulIndex),
     bodyBranch: shiftBranch(FIRST_BRANCH, bodyIndex),
     palaces,
