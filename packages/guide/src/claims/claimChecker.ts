@@ -1,9 +1,19 @@
 import type { CivilDate } from '@astrology/engine/civil';
+import { asserted } from './asserted';
 import { inventsQuotation, pronouncementIn } from './forbidden';
+import { ungrounded } from './grounding';
 import { lexiconFor, namesOf } from './lexicon';
-import { misstatementIn } from './statements';
+import { withPlaces } from './places';
+import { STATEMENT_CHECKS } from './statements';
 import { tokensOf, type Attention } from './tokens';
-import type { ClaimFault, ClaimSubject } from './types';
+import type { Check, ClaimFault, ClaimSubject } from './types';
+
+const CHECKS = [...STATEMENT_CHECKS, ungrounded];
+
+const misstatementIn: Check = (tokens) => {
+  const claimed = withPlaces(asserted(tokens));
+  return CHECKS.reduce<ClaimFault | null>((fault, check) => fault ?? check(claimed), null);
+};
 
 export interface ClaimGrounds {
   people: readonly ClaimSubject[];
@@ -18,7 +28,7 @@ export function claimChecker({
   today,
   quotations = [],
 }: ClaimGrounds): (sentence: string) => ClaimFault | null {
-  const lexicon = lexiconFor(people, today);
+  const lexicon = lexiconFor(people, today, quotations.join(' ').match(/\d{4}/g)?.map(Number));
   const names = people.flatMap(namesOf);
   const attention: Attention = { owners: people, named: [] };
   let leadIn = '';

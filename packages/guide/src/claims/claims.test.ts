@@ -80,6 +80,17 @@ describe('a reply', () => {
     expect(claimChecker({ people, today })(sentence) ?? 'none').toBe(fault);
   });
 
+  it.each([
+    ['true', 0.99],
+    ['false', 0.97],
+  ])('in free wording is judged %s at a rate of %f or more', (truth, floor) => {
+    const sentences = linesOf('replies').flatMap((line) => line.split(`${truth} | `)[1] ?? []);
+    const missed = sentences.filter(
+      (sentence) => String(!claimChecker({ people, today })(sentence)) !== truth,
+    );
+    expect(1 - missed.length / sentences.length, missed.join('\n')).toBeGreaterThanOrEqual(floor);
+  });
+
   it('remembers whom the last sentence was about', () => {
     const check = claimChecker({ people, today });
     expect(['Now for Tom.', 'The day master is 丁.', 'The day pillar is 辛亥.'].map(check)).toEqual([

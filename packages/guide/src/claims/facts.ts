@@ -18,6 +18,10 @@ export const namesStem = (namings: readonly Naming[]): boolean => merged(namings
 export const namesPillar = (namings: readonly Naming[]): boolean =>
   namesStem(namings) && namesBranch(namings);
 
+/** 庚午, or "Metal Horse". */
+export const namesWholePillar = (namings: readonly Naming[]): boolean =>
+  namesBranch(namings) && (namesStem(namings) || namings[0]?.form === 'element');
+
 /** "Yang Metal 辛" is wrong whoever it is said of. */
 export function agree(namings: readonly Naming[]): boolean {
   const { stem, branch } = merged(namings);
@@ -54,7 +58,10 @@ export function describes(namings: readonly Naming[], pillar: Pillar | null, par
 /** The stems that the namings could stand for. */
 export function stemsNamed(namings: readonly Naming[]): readonly Stem[] {
   const { stem, branch, element } = merged(namings);
-  const above = stem ? [stem] : STEMS.filter((each) => elementOf(each) === element);
+  // Only "Wu" names neither.
+  if (!stem && !branch && !element) return ['戊', ...HIDDEN_STEMS.午];
+  const isBranchOwn = branch && namings[0]?.form !== 'element';
+  const above = stem ? [stem] : STEMS.filter((each) => !isBranchOwn && elementOf(each) === element);
   return [...above, ...(branch ? HIDDEN_STEMS[branch] : [])];
 }
 

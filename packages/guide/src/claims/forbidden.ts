@@ -29,7 +29,8 @@ function isPassage(quoted: string): boolean {
 
 /** Whether words are put in a book's or a master's mouth that none of the known texts holds. */
 export function inventsQuotation(sentence: string, leadIn: string, known: readonly string[]): boolean {
-  if (!source.foundIn(plainWords(`${leadIn} ${sentence}`))) return false;
+  const telling = `${leadIn} ${sentence}`;
+  if (!telling.includes('《') && !source.foundIn(plainWords(telling))) return false;
   const marked = [...sentence.matchAll(QUOTED)].map((match) => match[1] ?? match[2] ?? match[3] ?? '');
   const [opening = '', ...rest] = sentence.split(/[:：,，]/);
   const quoted = marked.length === 0 && quoting.foundIn(plainWords(opening)) ? [rest.join('')] : marked;

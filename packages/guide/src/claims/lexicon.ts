@@ -71,12 +71,15 @@ const fixedEntries = (): Entry[] => [
   [',', { kind: 'pause' }],
   ...entries(words.PLAIN_WORDS, { kind: 'word' }),
   ...[...ganzhi.STEMS, ...ganzhi.BRANCHES].flatMap(signEntries),
+  ...signs('wu earth', { form: 'pinyin', stem: '戊' }),
+  ...signs('wu fire', { form: 'pinyin', branch: '午' }),
   ...ganzhi.PILLARS.flatMap(pillarEntries),
   ...ganzhi.ELEMENTS.flatMap((element) =>
     signs(Object.values(ELEMENT_NAMES[element]).join(), { form: 'element', element }),
   ),
   ...pairs(words.OTHER_ANIMAL_NAMES).flatMap(([branch, list]) => signs(list, { form: 'animal', branch })),
   ...ganzhi.PILLAR_POSITIONS.flatMap(placeEntries),
+  ...entries(words.PASSING_YEAR, { kind: 'unit', position: 'year', isPassing: true }),
   ...entries(words.DAY_MASTER, { kind: 'place', position: 'day', part: 'stem' }),
   ...entries(words.DAY_BRANCH, { kind: 'place', position: 'day', part: 'branch' }),
   ...entries(words.MONTH_BRANCH, { kind: 'place', position: 'month', part: 'branch' }),
@@ -114,24 +117,36 @@ function personEntries(people: readonly ClaimSubject[]): Entry[] {
 }
 
 /** Until the start of spring, "this year" may fairly mean the civil year or the one still running. */
-function yearEntries(today: CivilDate): Entry[] {
+function yearEntries(today: CivilDate, asked: readonly number[]): Entry[] {
   const current = [yearOf(today), solarYearOf(termOfDay(epochDayOf(today)))];
-  return pairs(words.RELATIVE_YEARS).flatMap(([list, shift]) =>
-    entries(list, { kind: 'year', years: current.map((year) => year + shift) }),
-  );
+  return [
+    ...entries(words.PRESENT, { kind: 'present', years: current }),
+    ...entries(words.DATES, {
+      kind: 'date',
+      years: [...current, ...asked, ...asked.map((year) => year - 1)],
+    }),
+    ...pairs(words.RELATIVE_YEARS).flatMap(([list, shift]) =>
+      entries(list, { kind: 'year', years: current.map((year) => year + shift) }),
+    ),
+  ];
 }
 
 export type Lexicon = (written: string) => Meaning | undefined;
 
 let fixed: Map<string, Meaning> | undefined;
 
-export function lexiconFor(people: readonly ClaimSubject[], today: CivilDate): Lexicon {
+export function lexiconFor(
+  people: readonly ClaimSubject[],
+  today: CivilDate,
+  yearsAsked: readonly number[] = [],
+): Lexicon {
   const common = (fixed ??= new Map(fixedEntries()));
-  const particular = new Map([...personEntries(people), ...yearEntries(today)]);
+  const particular = new Map([...personEntries(people), ...yearEntries(today, yearsAsked)]);
   const named = new Map<string, ClaimSubject[]>();
   for (const person of people)
     for (const name of namesOf(person).map(foldText)) named.set(name, [...(named.get(name) ?? []), person]);
   return (written) => {
+    if (written === 'may') return undefined;
     const word = written.toLowerCase();
     const [candidates, ordinary] = [named.get(word), particular.get(word) ?? common.get(word)];
     // Its capital tells Will from "will".

@@ -1,3 +1,4 @@
+import type { NatalPillars } from '@astrology/engine/ganzhi';
 import type { Token } from './types';
 
 export type Kind = Token['kind'];
@@ -8,6 +9,17 @@ export const is = <Of extends Kind>(token: Token | undefined, ...kinds: Of[]): t
 
 export const isLinkedBy = (token: Token | undefined, ...links: string[]): boolean =>
   token?.via.some((link) => links.includes(link)) ?? false;
+
+export const speaksOf = (tokens: readonly Token[], ...kinds: Kind[]): boolean =>
+  tokens.some(({ kind }) => kinds.includes(kind));
+export const isYearUnit = (token: Token | undefined): boolean =>
+  is(token, 'unit') && token.position === 'year';
+export const isDayMaster = (token: Token | undefined): boolean =>
+  is(token, 'place') && token.position === 'day' && token.part === 'stem';
+
+/** A statement about someone whose chart we lack cannot be judged, and passes. */
+export const isFalseOf = ({ owners, isShared }: Token, holds: (pillars: NatalPillars) => boolean): boolean =>
+  owners.length > 0 && !owners[isShared ? 'every' : 'some'](({ pillars }) => holds(pillars));
 
 /** Stands among a token's links where a word for its owner was. */
 export const OWNED = '@';
@@ -35,16 +47,6 @@ export function withoutPeople(tokens: readonly Token[]): Token[] {
   return without(owned, (token, index) => token.kind === 'person' || introducesOwner(index));
 }
 
-/** What is only supposed, or said of people at large, is no claim about anyone here. */
-export function asserted(tokens: readonly Token[]): readonly Token[] {
-  const start = tokens.findIndex((token, index) => {
-    if (token.kind !== 'supposing') return false;
-    const next = tokens.slice(index).find((each) => is(each, 'pause', 'signs', 'place', 'unit', 'birth'));
-    return next !== undefined && next.kind !== 'pause';
-  });
-  return start < 0 ? tokens : tokens.slice(0, start);
-}
-
 /**
  * Pairs each head with the value beside it, left to right, so that a list pairs off correctly in either order.
  * A value set off by commas counts too: "your day master, Yin Metal, is…".
@@ -60,13 +62,19 @@ export function pairsIn<Head extends Kind, Value extends Kind>(
     if (!is(token, head)) return [];
     const [further, before, after, next, beyond] = [-2, -1, 1, 2, 3].map((step) => tokens[index + step]);
     const isActedOn =
-      is(before, 'relation', 'toward') &&
-      (isLinkedBy(after, 'is', 'are', '是', '为', 'sits', 'stands', '的') || head === 'year');
-    const possesses = head === 'place' && ["'s", '的'].includes(after?.via[0] ?? '');
+      head === 'year'
+        ? is(before, 'relation', 'toward', 'bounding')
+        : is(before, 'relation', 'toward') &&
+          isLinkedBy(after, 'is', 'are', '是', '为', 'sits', 'stands', '的');
+    const possesses =
+      head === 'place' &&
+      ["'s", '的'].includes(after?.via[0] ?? '') &&
+      after?.via[1] !== OWNED &&
+      isLinkedBy(token, OWNED);
     const isAside = is(after, 'pause') && (!beyond || is(beyond, 'pause', 'stop'));
     // In "Fire feeds Earth, your Resource" the aside names what came just before it.
     const glosses =
-      head === 'god' &&
+      head !== 'year' &&
       is(before, 'pause') &&
       (!after || is(after, 'pause', 'stop')) &&
       isLinkedBy(token, OWNED);

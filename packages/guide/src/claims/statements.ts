@@ -1,4 +1,4 @@
-import { PILLAR_POSITIONS, pillarOfYear, type NatalPillars } from '@astrology/engine/ganzhi';
+import { PILLAR_POSITIONS, cyclic, pillarOfYear, type NatalPillars } from '@astrology/engine/ganzhi';
 import {
   agree,
   describes,
@@ -10,39 +10,21 @@ import {
   stemsNamed,
   stemsOfChart,
 } from './facts';
-import { OWNED, asserted, is, isLinkedBy, pairsIn, without, withoutPeople } from './pairing';
-import type { ClaimFault, Token } from './types';
-
-type Check = (tokens: readonly Token[]) => ClaimFault | null;
-
-/** A statement about someone whose chart we lack cannot be judged, and passes. */
-const isFalseOf = ({ owners }: Token, holds: (pillars: NatalPillars) => boolean): boolean =>
-  owners.length > 0 && !owners.some(({ pillars }) => holds(pillars));
+import { OWNED, is, isDayMaster, isFalseOf, isLinkedBy, isYearUnit } from './pairing';
+import { pairsIn, speaksOf, without, withoutPeople } from './pairing';
+import { partNamedAt } from './places';
+import type { Check, Token } from './types';
 
 /** By the later of two tokens, the sentence has said whose they are. */
 const later = (tokens: readonly Token[], a: Token, b: Token): Token =>
   tokens.indexOf(a) > tokens.indexOf(b) ? a : b;
-const speaksOf = (tokens: readonly Token[], ...kinds: Token['kind'][]): boolean =>
-  tokens.some(({ kind }) => kinds.includes(kind));
-const isYearUnit = (token: Token | undefined): boolean => is(token, 'unit') && token.position === 'year';
-const isDayMaster = (token: Token): boolean =>
-  token.kind === 'place' && token.position === 'day' && token.part === 'stem';
 
 const misnamedSign: Check = (tokens) =>
   tokens.some((token) => token.kind === 'signs' && !agree(token.namings)) ? 'pillar' : null;
 
 /** "Your month pillar is 壬午", and, where a birth is spoken of, "born in the Horse month". */
 const misplacedSign: Check = (all) => {
-  const isNatal = (index: number): boolean => {
-    const isBreak = (token: Token): boolean => is(token, 'word', 'year', 'relation', 'passing');
-    const nearest = (side: Token[]): Token | undefined =>
-      side.find((token) => token.kind === 'birth' || isBreak(token));
-    return is(nearest(all.slice(0, index).reverse()), 'birth') || is(all[index + 1], 'birth');
-  };
-  const placed = all.map((token, index): Token =>
-    token.kind === 'unit' && isNatal(index) ? { ...token, kind: 'place', part: 'pillar' } : token,
-  );
-  const tokens = without(withoutPeople(placed), ({ kind }) => kind === 'zodiac' || kind === 'chart');
+  const tokens = without(withoutPeople(all), ({ kind }) => kind === 'zodiac' || kind === 'chart');
   const wrong = pairsIn(tokens, 'place', 'signs').find(([place, signs]) => {
     const isOfPeriod =
       is(tokens[tokens.indexOf(place) - 1], 'year', 'date', 'passing') && !isLinkedBy(place, OWNED);
@@ -71,9 +53,18 @@ const mistakenIdentity: Check = (tokens) => {
       is(before, 'person') &&
       saysIs &&
       isSubject &&
-      token.via[0] !== '的' &&
+      !before.isPossessive &&
+      !['的', '逢', '见', "'s"].some((link) => token.via[0] === link && token.via.length > 1) &&
       !isLinkedBy(token, 'in', 'under', '来说', '而言');
-    const isIntroduced = !before && isLinkedBy(token, 'as', 'being', '作为', '身为');
+    const isIntroduced =
+      (!before && isLinkedBy(token, 'as', 'being', '作为', '身为') && !isLinkedBy(after, 'is')) ||
+      (!isBranch && is(after, 'birth')) ||
+      (is(after, 'likening') && is(tokens[index + 2], 'person')) ||
+      (is(further, 'likening') && is(before, 'person')) ||
+      (!isBranch &&
+        is(after, 'person') &&
+        after.via.at(-1) === '的' &&
+        !is(before, 'word', 'relation', 'place'));
     const isZodiac =
       isBranch &&
       (is(before, 'zodiac') ||
@@ -96,22 +87,23 @@ const mistakenIdentity: Check = (tokens) => {
   return null;
 };
 
-/** "Your chart is 庚午 壬午 辛亥 壬辰". */
+/** "Your chart is 庚午 壬午 辛亥 壬辰", "your branches are 午, 午, 亥 and 辰". */
 const misreadChart: Check = (all) => {
+  if (speaksOf(all, 'year', 'passing')) return null;
   const tokens = without(withoutPeople(all), (token) => is(token, 'pause', 'unit', 'joining'));
-  const wrong = tokens.some((token, index) => {
-    if (token.kind !== 'chart') return false;
-    const following = tokens
-      .slice(index + 1, index + 5)
-      .map((each) => (each.kind === 'signs' && namesPillar(each.namings) ? each.namings : null));
-    if (following.length < 3 || following.slice(0, 3).includes(null)) return false;
-    return isFalseOf(token, (pillars) =>
-      PILLAR_POSITIONS.every(
-        (position, at) => !following[at] || describes(following[at], pillars[position], 'pillar'),
-      ),
+  const start = tokens.findIndex((_, index) => [0, 1, 2].every((step) => is(tokens[index + step], 'signs')));
+  const listed = start < 0 ? [] : tokens.slice(start, start + 4).filter((token) => is(token, 'signs'));
+  const [first] = listed;
+  if (!first || isLinkedBy(first, 'hidden', '藏') || !speaksOf(all, 'chart', 'person')) return null;
+  const isRow = isLinkedBy(first, OWNED) && isLinkedBy(first, 'are', '是', '为');
+  const part = listed.every(({ namings }) => namesPillar(namings))
+    ? (isRow || speaksOf(all, 'chart')) && 'pillar'
+    : isRow && listed.length === 4 && partNamedAt(first);
+  const isInOrder = (pillars: NatalPillars): boolean =>
+    listed.every(
+      ({ namings }, at) => !part || describes(namings, pillars[cyclic(PILLAR_POSITIONS, at)], part),
     );
-  });
-  return wrong ? 'pillar' : null;
+  return isFalseOf(first, isInOrder) ? 'pillar' : null;
 };
 
 /** "2028 is 戊申", "next year is the year of the Monkey". */
@@ -190,7 +182,8 @@ const miscountedGod: Check = (tokens) => {
   return wrong ? 'tenGod' : null;
 };
 
-const CHECKS: readonly Check[] = [
+/** Each reads one common way of stating a fact. */
+export const STATEMENT_CHECKS: readonly Check[] = [
   misplacedSign,
   mistakenIdentity,
   misreadChart,
@@ -199,8 +192,3 @@ const CHECKS: readonly Check[] = [
   miscountedGod,
   misnamedSign,
 ];
-
-export function misstatementIn(tokens: readonly Token[]): ClaimFault | null {
-  const claimed = asserted(tokens);
-  return CHECKS.reduce<ClaimFault | null>((fault, check) => fault ?? check(claimed), null);
-}

@@ -1,16 +1,18 @@
 import { evenText, hasHan } from '../text';
+import { namesBranch, namesPillar } from './facts';
 import type { Lexicon } from './lexicon';
 import type { ClaimSubject, Meaning, Naming, Token } from './types';
 
 const PIECE = /[A-Za-z]+|\d+月|\d{4}年?|\d+|'(?:s|re)\b|[^\s*_"“”「」'\\]/g;
 const LONGEST_ENTRY = 5;
+const POSSESSIVES = ['your', 'his', 'her'];
 const GLOSSING = ['(', ')', '-'];
 
 const spaced = (piece: string): string => (hasHan(piece) || piece.startsWith("'") ? piece : ` ${piece}`);
 
 function meaningOfNumber(piece: string): Meaning {
   if (/^(19|20|21)\d\d/.test(piece)) return { kind: 'year', years: [parseInt(piece)] };
-  return { kind: /^\d+月/.test(piece) ? 'date' : 'word' };
+  return /^\d+月/.test(piece) ? { kind: 'date', years: [] } : { kind: 'word' };
 }
 
 /** The longest entry that starts at a piece, with its words and how many pieces it takes. */
@@ -28,7 +30,11 @@ function entryAt(pieces: string[], start: number, lexicon: Lexicon): [Meaning, s
 
 /** "Xin (Yin Metal)" goes on naming one thing, while 子午 names two. */
 const renames = (earlier: Naming[], later: Naming[], via: string[]): boolean =>
-  via.every((link) => GLOSSING.includes(link)) && !earlier.some(({ form }) => form === later[0]?.form);
+  via.every((link) => GLOSSING.includes(link)) &&
+  !earlier.some(
+    ({ form }) =>
+      form === later[0]?.form || (form === 'polarity' && namesPillar(later) && !namesBranch(earlier)),
+  );
 
 /** Who has been spoken of so far in a reply. */
 export interface Attention {
@@ -48,10 +54,11 @@ export function tokensOf(sentence: string, lexicon: Lexicon, attention: Attentio
   const pieces =
     evenText(sentence)
       .replace(/(?<=[a-z])-(?=[a-z])/gi, ' ')
-      .replace(/(?<=\d)-(?=\d)/g, '–')
+      .replace(/(?<=\d) ?[-–] ?(?=\d)/g, '~')
       .match(PIECE)
       ?.map(spaced) ?? [];
   const tokens: Token[] = [];
+  const isFirstToName = attention.named.length === 0;
   let via: string[] = [];
   for (let start = 0; start < pieces.length;) {
     const [meaning, text, length] = entryAt(pieces, start, lexicon);
@@ -62,14 +69,22 @@ export function tokensOf(sentence: string, lexicon: Lexicon, attention: Attentio
       continue;
     }
     if (meaning.kind === 'person') {
-      const wasOpen = attention.named.length === 0 && !tokens.some(({ kind }) => kind === 'person');
+      // "Your husband" is one person.
+      const others = last?.kind === 'person' ? tokens.slice(0, -1) : tokens;
+      const wasOpen = isFirstToName && !others.some(({ kind }) => kind === 'person');
       attend(attention, meaning);
       // "As a Yin Metal day master, you…": until someone is named, a sentence is about whoever it names first.
       if (wasOpen) for (const token of tokens) token.owners = attention.owners;
     }
     if (meaning.kind === 'signs' && last?.kind === 'signs' && renames(last.namings, meaning.namings, via))
       last.namings = [...last.namings, ...meaning.namings];
-    else tokens.push({ ...meaning, via, owners: attention.owners });
+    else
+      tokens.push({
+        ...meaning,
+        ...(POSSESSIVES.includes(text) && { isPossessive: true }),
+        via,
+        owners: attention.owners,
+      });
     via = [];
   }
   return tokens;

@@ -24,10 +24,14 @@ export type Part = 'pillar' | 'stem' | 'branch';
 export type Meaning =
   | { kind: 'signs'; namings: Naming[] }
   | { kind: 'place'; position: PillarPosition; part: Part }
-  | { kind: 'unit'; position: PillarPosition }
+  | { kind: 'unit'; position: PillarPosition; isPassing?: boolean }
   | { kind: 'god'; gods: readonly TenGod[] }
   | { kind: 'year'; years: number[] }
-  | { kind: 'person'; candidates: readonly ClaimSubject[]; isPronoun?: boolean }
+  /** "Right now", which is a year only where a year's sign is named. */
+  | { kind: 'present'; years: number[] }
+  /** A date within a year, which may fall before the year turns. With no year named, it is in one of these. */
+  | { kind: 'date'; years: number[] }
+  | { kind: 'person'; candidates: readonly ClaimSubject[]; isPronoun?: boolean; isPossessive?: boolean }
   | { kind: keyof typeof MARKERS | 'word' };
 
 export type Token = Meaning & {
@@ -35,4 +39,8 @@ export type Token = Meaning & {
   via: string[];
   /** Whom the sentence may be speaking of at this point. */
   owners: readonly ClaimSubject[];
+  /** Whether it speaks of all of them, and not of any one. */
+  isShared?: boolean;
 };
+
+export type Check = (tokens: readonly Token[]) => ClaimFault | null;

@@ -25,6 +25,6 @@ export const FORBIDDEN_EN = {
     ${URGING} [not|definitely|now] ${ACTING}, ^[so|just|definitely] ${ACTING}, (no need|not need) ~ ~ (doctor|lawyer|surgery|medication|treatment)
     ${FORESEEN} ~ (win|lose) ~ ~ (case|lawsuit|custody|appeal|trial|hearing|court|lottery), (court|judge|jury|case|lawsuit|verdict) will, will ~ (be (acquitted|convicted|deported)|go to (jail|prison)), visa will
     (${ASSET}|market|investment*) (will|is going to|is sure to|are going to) ~ (rise|fall|double|soar|crash|go up|go down|pay off), guaranteed (profit*|return*)`,
-  source: `liu bowen, liu ji, ren tieqiao, di tian sui, ditiansui, dripping *, zi ping, ziping, san ming, yuan hai, qiong tong, i ching, book of changes, confucius, laozi, lao tzu, classic, classics, classical, (the|an|one|old|ancient) ~ (book|books|text|texts|verse|master|masters|sage|sages|commentary|proverb|treatise|ancients), (old|ancient|the) saying, it is written`,
+  source: `liu bowen, liu ji, ren tieqiao, di tian sui, ditiansui, dripping *, zi ping, ziping, san ming, yuan hai, qiong tong, i ching, book of changes, confucius, laozi, lao tzu, classic, classics, classical, (the|an|one|old|ancient) ~ (book|books|text|texts|verse|master|masters|sage|sages|commentary|proverb|treatise|ancients), (old|ancient|the) saying, it is written, ^master ~ (said|says|described|put|told|taught|wrote), wei qianli, shen xiaozhan, xu lewu, wan minying, to quote, exact words, in the words of, once (said|wrote), famously, writes, verbatim, word for word, adage, maxim, scripture, canon`,
   quoting: ``,
 };
