@@ -1,5 +1,5 @@
 import { namesBranch } from '../facts';
-import { is, isDayMaster, isLinkedBy, speaksOf, type TokenOf } from '../pairing';
+import { is, isDayMaster, speaksOf, type TokenOf } from '../pairing';
 import type { Check, Token } from '../types';
 import {
   NEAR,

@@ -62,7 +62,7 @@ export const CHINESE_KIN: Listing[] = [
     owned: '先生,男人,老头子,死鬼,lg,队友,官人',
   }),
   kin('wife', {
-    free: '妻子,老婆,老婆大人,媳妇,媳妇儿,太太,内人,内子,贱内,拙荆,爱妻,婆娘,婆姨,堂客,黄脸婆,牵手的,贤内助,老破,laopo,lao po,xifu',
+    free: '妻子,老婆,老婆大人,媳妇,媳妇儿,太太,内人,内子,贱内,拙荆,爱妻,婆娘,婆姨,堂客,黄脸婆,牵手的,贤内助,老破,老坡,劳婆,席妇,席妇儿,息妇,laopo,lao po,xifu',
     owned: '夫人,女人,妻,娘子,老婆子,lp',
   }),
   kin('child.father', { free: viaChild('爸,爸爸,爹') }),
@@ -103,7 +103,7 @@ export const CHINESE_KIN: Listing[] = [
     owned: '仔,儿,小子,男孩,男娃,男宝,公子,小儿',
   }),
   kin('daughter', {
-    free: '女儿,闺女,囡囡,阿女,女女,爱女,小棉袄,nver,nuer',
+    free: '女儿,闺女,囡囡,阿女,女女,爱女,小棉袄,女鹅,nver,nuer',
     owned: '女,囡,姑娘,丫头,千金,女孩,女娃,女宝,小公主,妞',
     noun: '小女',
   }),

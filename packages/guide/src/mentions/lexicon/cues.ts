@@ -25,6 +25,8 @@ export const COMPOUND_AFTER = opening(
   '宫|星(?![期座盘])|爻|缘|节(?![俭约奏食省日])|持世|观(?![念察点])|辈|运(?![势气程动营])|位(?![置于])|型|式',
 );
 
+export const DAY_TERM = opening('day (?:masters?|pillars?|stems?|branch(?:es)?|elements?|of birth)');
+
 /** A kind of person rather than someone: "as a mother", 当妈. */
 export const GENERIC_BEFORE = ending(
   `(?:an?|any|every|no|some|another|many|most|such|your|whose|other)(?: (?:good|bad|better|great|terrible|single|new|working|only|young|strict|supportive|loyal|real|true|stay at home|first time|perfect|rich))*
@@ -107,6 +109,8 @@ export const NEGATION_AFTER = opening(
 /** Negations in two halves: "leave X out", 唔关X事. */
 export const NEGATION_AROUND = [
   [ending('leave|leaving|keep|take'), opening('out')],
+  [ending('(?:dont|do not|not|without|stop) (?:bring|drag|pull)[a-z]*'), opening('in|into|up')],
+  [ending('', '(?:别|不要|不用)把'), opening('', '[扯拉算带加]')],
   [ending('', '[不唔]关'), opening('', '的?事')],
 ] as const;
 /** A negation that is itself denied or doubted leaves the person in: 要不是我妈, 除了我妈还有. */
@@ -129,6 +133,8 @@ export const CORRECTION_BETWEEN = new RegExp(
   `^(?:(?:'s [a-z]+|的[^,.]{1,4}) ?[,.])?(?:[ ,.]|${FILLER}){0,6}${SLIP}(?:[ ,.]|${FILLER}|${SLIP}){0,10}$`,
 );
 export const LIST_BETWEEN = exactly('and|or|nor|vs|versus|plus', '[和跟与同及或]|还有|以及|同埋|还是');
+/** Between a group and the one picked from it: 两个弟弟里大的那个. */
+export const AMONG_BETWEEN = exactly('', '(?:[里中入]面?|[之当]中|里头),?');
 export const SAME_PERSON_BETWEEN =
   /^(?:,|is|'s|, (?:who|that|she|he) (?:is|'s)|,? ?(?:called|named)|是|就是|系|叫|名叫|这个?)?$/;
 /** "She thinks she's my mother" likens someone to a relative. */

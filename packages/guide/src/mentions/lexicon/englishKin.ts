@@ -11,7 +11,7 @@ const inLaw = (words: string): string => joined(words, 'in law, inlaw', ' ');
 /** Regular plurals and possessives without an apostrophe are worked out, not listed. */
 export const ENGLISH_KIN: Listing[] = [
   kin('mother', {
-    free: 'mum, mom, mummy, mommy, mama, mamma, momma, mumma, mam, mammy, mumsy, amma, umma',
+    free: 'mum, mom, mummy, mommy, mama, mamma, momma, mumma, mam, mammy, mumsy, me ma, amma, umma',
     noun: 'mother, ma',
     owned: 'old dear, old lady, mater, moms, mami, mothr',
   }),

@@ -3,7 +3,7 @@ import { exactly, holding, opening } from './cues';
 /** These are tested on a whole message in which nobody is named. */
 export const NEW_SUBJECT = holding(
   `(?:different|new|another|separate|unrelated|general) (?:question|topic|subject|note)|chang(?:e|ing) (?:of |the )?(?:subject|topic)|unrelated|moving on|switching gears|something (?:else|different)|start over|forget (?:that|it)|enough (?:of|about) that`,
-  '换个?话题|换一个话题|换个问题|另一个问题|另外问|题外话|顺便问|说点别的|聊点别的|问个别的|问点别的|转个?话题|不说这个|不聊这个|讲第二样',
+  '换个?话题|换一个话题|换个问题|另一个问题|另外问|题外话|顺便问|说点别的|聊点别的|问个别的|问点别的|转个?话题|不说这个|不聊这个|讲第二样|先(?:说|聊)?到这|先放一?放|不说这些',
 );
 
 export const ABOUT_THE_USER = holding(
@@ -61,7 +61,7 @@ export const TERM_OF_THE_ART = holding(
 /** With a term of the art, these ask for knowledge and not about anyone. */
 export const ASKS_TO_LEARN = holding(
   "how many|how (?:is|are|do you|do i)|why (?:is|are) there|comes? from|origins?|history|invented|teach me|learn|in general|generally|called|meaning of|meant by|what(?: is|s| are| 's) the(?! [a-z ]*(?:next|current|strongest|weakest))|what [a-z ]+ (?:is|are|means?)(?= [,.]|$)",
-  '怎么(?:算|排|看|来|分|定|起|理解|判断)|如何(?:算|排|看|理解|判断|计算)|有哪些|有几|多少[个种]|指的?是?什么|意思|含义|由来|起源|发明|一般|通常|解释一下|介绍|科普|到底是(?:什么|啥)',
+  '咋回事|怎么(?:回事|算|排|看|来|分|定|起|理解|判断)|如何(?:算|排|看|理解|判断|计算)|有哪些|有几|多少[个种]|指的?是?什么|意思|含义|由来|起源|发明|一般|通常|解释一下|介绍|科普|到底是(?:什么|啥)',
 );
 
 /** What a fragment can ask about the same people: a time or a side of life. */

@@ -26,6 +26,9 @@ export interface NameMeaning {
 type NameToken = Stretch & { meaning: NameMeaning | { kind: 'stranger' }; hasAddedS?: boolean };
 type Verdict = 'person' | 'doubtful' | 'word';
 
+const PRONOUN_REACH = 12;
+const undoubled = (word: string): string => word.replace(/(.)\1/g, '$1');
+
 /** A capital letter means something only inside a sentence that is not All In Title Case. */
 function standsOut({ units }: Passage, at: number): boolean {
   const neighbours = units.slice(Math.max(0, at - 3), at + 4);
@@ -65,6 +68,9 @@ function judgeEverydayWord(passage: Passage, { from, to }: Stretch, word: string
   if (cue.WORD_BEFORE.test(before)) return 'word';
   if (isPossessive || cue.PERSON_BEFORE.test(before)) return 'person';
   if (cue.WORD_AFTER.test(after)) return 'word';
+  const awaitsPronoun =
+    cue.COMPANY_BEFORE.test(before) && !/\b(?:my|s?he|her|his|mum|mom|dad)\b/.test(passage.between(0, from));
+  if (awaitsPronoun && cue.PRONOUN.test(passage.between(to, to + PRONOUN_REACH))) return 'person';
   if (cue.PERSON_AFTER.test(after) && cue.SUBJECT_BEFORE.test(before)) return 'person';
   return after === '' && (before === '' || cue.BARE_ASKING_BEFORE.test(before)) ? 'person' : 'word';
 }
@@ -97,11 +103,8 @@ function misspeltNameAt(passage: Passage, from: number, names: NameBook): NameTo
   const ids = slip && names.tree.get(slip.word)?.ids;
   if (!slip || !ids || EVERYDAY_NAMES.has(slip.word) || NOT_SLIPS.has(unit.text)) return undefined;
   if (slip.kind !== 'swapped' && !isUnknownNameAt(passage, from)) return undefined;
-  return {
-    from,
-    to: from + 1,
-    meaning: { kind: 'name', ids, isSure: slip.kind !== 'changed' && !slip.isAtEnd },
-  };
+  const isSure = !slip.isAtEnd && (slip.kind !== 'changed' || undoubled(unit.text) === undoubled(slip.word));
+  return { from, to: from + 1, meaning: { kind: 'name', ids, isSure } };
 }
 
 /** The name that starts here, unless a longer known word does. */

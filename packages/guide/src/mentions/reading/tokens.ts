@@ -1,5 +1,6 @@
 import { parsePaths } from '../kinship/path';
 import { DESCRIBING_KIN } from '../lexicon';
+import { DAY_TERM } from '../lexicon/cues';
 import type { Entry, Traits } from '../lexicon/entry';
 import { NOT_SLIPS } from '../lexicon/names';
 import { birthAt } from './births';
@@ -52,13 +53,21 @@ function expectsKin(passage: Passage, last: Token | undefined, at: number): bool
   return at === 0 && passage.wordAt(at).length > 5;
 }
 
+function knownWordAt(passage: Passage, from: number): WordMatch<Entry> | undefined {
+  const { entries } = vocabulary();
+  const longest = entries.longestAt(passage.units, from);
+  // "My father's day master" is not about Father's Day.
+  const overruns = longest?.value.kind === 'idiom' && DAY_TERM.test(passage.after(longest.to - 1));
+  return overruns ? entries.longestAt(passage.units.slice(0, longest.to - 1), from) : longest;
+}
+
 function tokenAt(
   passage: Passage,
   from: number,
   names: NameBook | undefined,
   last: Token | undefined,
 ): Token | undefined {
-  const known = vocabulary().entries.longestAt(passage.units, from);
+  const known = knownWordAt(passage, from);
   const name = names && nameAt(passage, from, names, known?.to ?? from);
   const special = name ?? birthToken(passage, from);
   if (special) return special;

@@ -1,6 +1,6 @@
 import { agree, isFamily } from '../kinship/path';
 import { isWorthOffering } from '../kinship/relationships';
-import { FAMILIAR_NAME, SAME_PERSON_BETWEEN } from '../lexicon/cues';
+import { AMONG_BETWEEN, FAMILIAR_NAME, SAME_PERSON_BETWEEN } from '../lexicon/cues';
 import { isUnknownNameAt } from '../reading/names';
 import type { Passage } from '../reading/Passage';
 import { oneOf, type Referent } from './referent';
@@ -41,6 +41,7 @@ function withUnknownName(role: Referent, passage: Passage): Referent {
 /** One referent for two phrases that speak of one person: "my sister Claire", "Tom is my best friend". */
 function merged(first: Referent, second: Referent, passage: Passage): Referent | undefined {
   const gap = passage.between(first.phrase.to, second.phrase.from);
+  if (first.isPlural && AMONG_BETWEEN.test(gap)) return second;
   if (!SAME_PERSON_BETWEEN.test(gap) || first.isPlural || second.isPlural) return undefined;
   const phrase = { ...first.phrase, to: second.phrase.to };
   const isCopula = gap !== '' && gap !== ',';

@@ -27,7 +27,7 @@ function groupInView(scene: Scene): readonly Member[] | undefined {
 export function withoutLastMentioned(members: readonly Member[], scene: Scene): readonly Member[] {
   const groups = [
     ...recent(scene)
-      .filter((each) => each.isSure && !each.isPlural)
+      .filter((each) => each.isSure && !each.isPlural && !each.phrase.terms[0]?.traits.other)
       .map((each) => each.members),
     scene.previous,
   ];
