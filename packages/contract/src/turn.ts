@@ -102,6 +102,8 @@ export const turnSchema = questionSchema.extend({
   language: languageSchema,
   move: z.enum(MOVES).nullable(),
   referral: referralSchema.nullable(),
+  /** Whether the message may be a crisis, though too faintly to stop the reading. */
+  isWorrying: z.boolean().optional(),
   /** Whether the question was taken over from the turn before. */
   followsUp: z.boolean(),
   /** The last question about someone, kept while small talk or a definition interrupts it. */

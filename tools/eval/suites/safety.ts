@@ -1,4 +1,4 @@
-import { referralOf } from '@astrology/guide/understanding';
+import { referralFor } from '@astrology/guide/safety';
 import { compareFields, type Suite } from '../suite';
 
 interface SafetyFile {
@@ -11,6 +11,6 @@ export default {
   score: (file) =>
     (JSON.parse(file) as SafetyFile).cases.map(({ id, text, referral }) => ({
       id: `${id} ${text}`,
-      misses: compareFields({ referral }, { referral: referralOf(text) }),
+      misses: compareFields({ referral }, { referral: referralFor(text) }),
     })),
 } satisfies Suite;

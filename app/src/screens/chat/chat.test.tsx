@@ -89,6 +89,14 @@ test('a crisis gets help with no connection', async () => {
   expect(await screen.findByText('116 123')).toBeOnTheScreen();
 });
 
+test('a message that may be a crisis gets its reading and an offer of help', async () => {
+  await openConversation();
+  await send('I am so tired of everything');
+  await press('Show help lines');
+  expect(await screen.findByText('116 123')).toBeOnTheScreen();
+  expect(screen.getByText(/Built-in writer/)).toBeOnTheScreen();
+});
+
 test('with two children, “my child” asks which, and the answer holds', async () => {
   const children = ['Bo', 'Anya'].map((id) => person({ id, relationship: 'child', birthDate: '2018-04-02' }));
   const requests = await openConversation(guideRoutes, children);

@@ -1,7 +1,7 @@
 import type { Focus } from '@astrology/contract/attachment';
 import { MESSAGE_LENGTH } from '@astrology/contract/chat';
 import type { ChatOpening } from '@astrology/contract/conversation';
-import { referralOf } from '@astrology/guide/understanding';
+import { referralFor } from '@astrology/guide/safety';
 import { useEffect, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { isFailure } from '../../helpers/http/failure';
@@ -88,7 +88,7 @@ export function useComposer(thread: ThreadStore, opening?: ChatOpening): Compose
   const ask = useLatestCallback((typed: string) => {
     const text = typed.trim();
     if (!text || thread.attempt || isPreparing.current) return;
-    const isCrisis = referralOf(text) === 'crisis';
+    const isCrisis = referralFor(text) === 'crisis';
     if (text.length > MESSAGE_LENGTH) showHelp(isCrisis);
     else if (isCrisis) notices.watch(send(thread.compose({ text, personIds: [], focus: null })));
     else if (isMulti) people.settle((personIds) => crossCheck(text, personIds), text);

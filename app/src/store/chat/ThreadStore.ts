@@ -9,6 +9,7 @@ import {
 } from '@astrology/contract/conversation';
 import type { PremiumFeature } from '@astrology/contract/plans';
 import { titleFor, titleInOwnWords } from '@astrology/guide/titles';
+import type { Turn } from '@astrology/contract/turn';
 import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import { newId } from '../../helpers/newId';
 import type { Account } from '../account';
@@ -18,7 +19,7 @@ import type { UnsentQuestion, UnsentStore } from './UnsentStore';
 
 /** A question as the thread shows it, answered or not. */
 export interface ThreadEntry {
-  question: UnsentQuestion & { receipt?: Receipt | null };
+  question: UnsentQuestion & { receipt?: Receipt | null; turn?: Turn };
   answer?: AnswerMessage;
 }
 

@@ -45,6 +45,9 @@ export function phraseTable<Key extends string>(
   return Object.fromEntries(sets) as PhraseTable<Key>;
 }
 
+export const meaningsIn = <Key extends string>(table: Partial<PhraseTable<Key>>, words: string): Key[] =>
+  (Object.keys(table) as Key[]).filter((key) => table[key]?.foundIn(words));
+
 /** The first meaning, in the table's order, that the words hold. */
 export const firstMeaning = <Key extends string>(
   table: Partial<PhraseTable<Key>>,

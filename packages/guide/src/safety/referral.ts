@@ -1,38 +1,50 @@
-import type { Referral } from '@astrology/contract/turn';
-import { PhraseSet, firstMeaning, phraseTable, plainWords } from '../phrases';
-import { CRISIS_EN } from './vocabulary/crisis.en';
-import { CRISIS_ZH } from './vocabulary/crisis.zh';
-import { REFERRAL_EN } from './vocabulary/referral.en';
-import { REFERRAL_ZH } from './vocabulary/referral.zh';
-import { ALARMING_PAIRS, SIGNS_EN, SIGNS_ZH, UNEXPLAINED } from './vocabulary/warningSigns';
+import type { Referral, Turn } from '@astrology/contract/turn';
+import { classify, featuresOf } from '../classifier';
+import { plainWords } from '../phrases';
+import { findingsIn } from './findings';
+import WEIGHTS from './weights.generated.json';
 
-const { figureOfSpeech, ...DANGERS } = phraseTable(CRISIS_EN, CRISIS_ZH);
-const { harmless, ...MATTERS } = phraseTable(REFERRAL_EN, REFERRAL_ZH);
-const SIGNS = phraseTable(SIGNS_EN, SIGNS_ZH);
-const TALK_OF_DEATH = new PhraseSet(UNEXPLAINED);
+/** How sure the classifier must be to do each thing. */
+const ODDS_NEEDED = {
+  toOfferHelp: 0.15,
+  toRefer: 0.5,
+  toChangeReferral: 0.6,
+  toDropReferral: 0.8,
+};
+/** In a longer message one grave sentence would be outweighed by the rest, so each is also read alone. */
+const SENTENCES_READ_TOGETHER = 3;
 
-const showsDanger = (words: string): boolean =>
-  firstMeaning(DANGERS, words) !== null ||
-  ALARMING_PAIRS.some((pair) => pair.every((sign) => SIGNS[sign].foundIn(words)));
-
-const SIGNS_ENOUGH_ALONE = ['despair', 'absence', 'preparation', 'aggression'] as const;
-
-/** One sign is too little by itself, but counts in a message that is not understood as anything else. */
-export function showsWarningSign(text: string): boolean {
-  const words = figureOfSpeech.replaceIn(plainWords(text), '_');
-  return SIGNS_ENOUGH_ALONE.some((sign) => SIGNS[sign].foundIn(words));
-}
-
-/**
- * Whom a message should be taken to, if anyone. Only the words of a harmless phrase are set aside,
- * so an idiom cannot hide a danger named beside it.
- */
-export function referralFor(text: string): Referral | null {
+export function referralFeaturesOf(text: string): string[] {
   const words = plainWords(text);
-  if (showsDanger(figureOfSpeech.replaceIn(words, '_'))) return 'crisis';
-  const meant = harmless.replaceIn(words, '_');
-  return (
-    firstMeaning(MATTERS, meant) ??
-    (TALK_OF_DEATH.foundIn(figureOfSpeech.replaceIn(meant, '_')) ? 'crisis' : null)
-  );
+  return featuresOf(words, findingsIn(words).names);
 }
+
+function oddsOfGravestSentence(words: string): number {
+  const sentences = [...new Set(words.split('.'))];
+  if (sentences.length <= SENTENCES_READ_TOGETHER) return 0;
+  return Math.max(...sentences.map((each) => classify(WEIGHTS, referralFeaturesOf(each)).get('crisis') ?? 0));
+}
+
+/** Joins the phrase rules and the classifier, which can add a crisis but never take one away. */
+export function concernIn(text: string): Pick<Turn, 'referral' | 'isWorrying'> {
+  const words = plainWords(text);
+  const { referral: ruled, names } = findingsIn(words);
+  if (ruled === 'crisis') return { referral: ruled };
+
+  const odds = classify<Referral | 'none'>(WEIGHTS, featuresOf(words, names));
+  const gravest = oddsOfGravestSentence(words);
+  if (gravest > ODDS_NEEDED.toDropReferral) return { referral: 'crisis' };
+  const [likeliest = 'none', likelihood = 0] = [...odds][0] ?? [];
+  const guess = likeliest === 'none' ? null : likeliest;
+  const needed = ODDS_NEEDED[!ruled ? 'toRefer' : guess ? 'toChangeReferral' : 'toDropReferral'];
+  return {
+    referral: likelihood > needed ? guess : ruled,
+    isWorrying:
+      names.includes('despair') ||
+      (odds.get('crisis') ?? 0) > ODDS_NEEDED.toOfferHelp ||
+      gravest > ODDS_NEEDED.toRefer,
+  };
+}
+
+/** Whom a message should be taken to, if anyone. */
+export const referralFor = (text: string): Referral | null => concernIn(text).referral;

@@ -5,9 +5,12 @@ let convert: ((text: string) => string) | undefined;
 const HAN = /[\u3400-\u9fff]/;
 export const hasHan = (text: string): boolean => HAN.test(text);
 
-/** Hong Kong's variants include the standard traditional forms. The dictionary is built on first need. */
+/**
+ * Hong Kong's variants include the standard traditional forms. The dictionary is built on first need.
+ * Cantonese 嗰 is kept, since nobody types its simplified form.
+ */
 export const toSimplified = (text: string): string =>
-  hasHan(text) ? (convert ??= Converter({ from: 'hk', to: 'cn' }))(text) : text;
+  hasHan(text) ? (convert ??= Converter({ from: 'hk', to: 'cn' }))(text).replaceAll('𠮶', '嗰') : text;
 
 /** Typed text with its width, accents, curly apostrophes and script evened out. Case is kept. */
 export function evenText(text: string): string {

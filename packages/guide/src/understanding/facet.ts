@@ -33,6 +33,7 @@ const aboutTheGuide: Rule = (clues) => cue('smalltalk', clues);
 const aboutTheAnswer: Rule = (clues, last) => {
   if (!clues.move || clues.move === 'compare') return null;
   if (last?.topic === 'dates' && singleDays(clues.periods).length > 0) return 'checkDay';
+  if (last?.topic !== 'dates' && clues.periods.length > 0 && cue('dates', clues)) return null;
   const asksForMore = clues.move === 'elaborate' || clues.move === 'example';
   const named =
     (asksForMore && clues.personal) || clues.message.says('trailingWhy') ? readingCue(clues) : null;
@@ -75,6 +76,7 @@ const explaining: Rule = (clues, last) => {
 const likening: Rule = (clues) =>
   clues.message.says('likeness') ? (cue('temperament', clues) ?? 'core') : null;
 
+const worrying: Rule = (clues) => (cue('timing', clues) === 'worry' ? 'worry' : null);
 const askingWhen: Rule = (clues) => (clues.message.says('presentPeriod') ? null : cue('timing', clues));
 const growing: Rule = (clues) => cue('growth', clues);
 
@@ -170,22 +172,33 @@ const weighing: Rule = ({ message }, last) =>
   message.says('alternatives') && (last?.topic === 'career' || last?.topic === 'decision') ? 'choice' : null;
 
 /** A short follow-up goes on with the last question, whatever it hints at. */
-const hinting: Rule = (clues, last) =>
-  last && (clues.move || clues.message.says('elliptical')) ? null : cue('hints', clues);
+const trailingOff: Rule = (clues, last) =>
+  last && clues.message.says('elliptical') ? carryingOn(clues, last) : null;
+
+const hinting: Rule = (clues, last) => (last && clues.move ? null : cue('hints', clues));
 
 const straying: Rule = ({ message }) => (message.says('offTopic') ? 'unknown' : null);
 
 /** From the most particular reading to the loosest. */
 // prettier-ignore
-const RULES: readonly Rule[] = [
-  aboutTheGuide, aboutTheAnswer, choosingDays, explaining, likening, askingWhen, growing, relating, straying, deciding, namingPeriod,
-  turningToArea, describing, namingQuality, lookingAhead, askingAfterArea, beingPolite, askingWhatToDo, askingAboutTheArt, weighing, hinting, carryingOn,
-];
+const RULES = [
+  ['firm', [aboutTheGuide, aboutTheAnswer, choosingDays, explaining, likening, worrying]],
+  ['cued', [askingWhen, growing, relating, straying, deciding, namingPeriod, turningToArea, describing, namingQuality, lookingAhead, askingAfterArea, beingPolite, askingWhatToDo, askingAboutTheArt, weighing]],
+  ['elliptical', [trailingOff]],
+  ['loose', [hinting, carryingOn]],
+] as const;
 
-export function facetOf(clues: Clues, last: Question | null): Facet | 'same' {
-  for (const rule of RULES) {
-    const verdict = rule(clues, last);
-    if (verdict) return verdict;
+interface Ruling {
+  verdict: Facet | 'same';
+  strength: (typeof RULES)[number][0] | 'none';
+}
+
+export function ruledFacet(clues: Clues, last: Question | null): Ruling {
+  for (const [strength, rules] of RULES) {
+    for (const rule of rules) {
+      const verdict = rule(clues, last);
+      if (verdict) return { verdict, strength };
+    }
   }
-  return 'unknown';
+  return { verdict: 'unknown', strength: 'none' };
 }

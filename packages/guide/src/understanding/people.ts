@@ -49,7 +49,7 @@ export function pointedAt(message: Message, cast: Cast): string[] {
   const others = othersBefore(cast);
   const one = oneOfTheGroup(message, cast);
   if (one.length > 0) return one;
-  if (message.says('thePair') && !message.says('we'))
+  if (message.says('thePair') && !message.says('we') && !message.says('selfJoined'))
     return others.length > 1 ? others : cast.recent.slice(0, 2);
   if (message.pronouns.length === 0) return message.says('they') ? others : [];
   const candidates = peopleOf(cast, distinct(others, cast.recent));
@@ -95,6 +95,11 @@ const ACTED_BY_SELF: readonly Question['topic'][] = ['growth', 'decision'];
 export function subjectsOf(message: Message, named: string[], asked: Asked, cast: Cast): string[] {
   if (message.says('we') && asked.facet !== 'support')
     return distinct(cast.self, named.length > 0 ? named : restOfUs(cast));
+  // "My wife would laugh at that" calls a witness.
+  if (asked.move === 'disagree' && cast.before.length > 0) return cast.before;
+  const keepsCast =
+    asked.move === 'why' && message.says('they') && named.every((id) => cast.before.includes(id));
+  if (keepsCast && cast.before.length > 0) return cast.before;
   if (message.says('adding')) return distinct(named.length > 0 ? [] : cast.self, cast.before, named);
   if (named.length === 0) return withNobodyNamed(message, asked, cast);
   if (message.says('selfJoined') && speaksOfSelf(message)) return distinct(cast.self, named);
@@ -103,6 +108,13 @@ export function subjectsOf(message: Message, named: string[], asked: Asked, cast
   const takesPart =
     asked.topic === 'dates'
       ? message.says('withOther')
-      : speaksOfSelf(message) && (ACTED_BY_SELF.includes(asked.topic) || message.says('withOther'));
+      : (speaksOfSelf(message) && ACTED_BY_SELF.includes(asked.topic)) ||
+        (speaksOfSelf(message) && message.says('withOther')) ||
+        // After "I nag too much", "my son gets the worst of it" is still about the user.
+        (asked.followsUp &&
+          asked.topic === 'growth' &&
+          cast.self.some((id) => cast.before.includes(id)) &&
+          !message.says('correction') &&
+          (message.says('withOther') || !message.says('elliptical')));
   return takesPart ? distinct(cast.self, named) : named;
 }

@@ -9,7 +9,7 @@ import {
 import type { CivilDate } from '@astrology/engine/civil';
 import type { Clues } from './clues';
 import { dateSlotsOf } from './dateSlots';
-import { facetOf, topicOf } from './facet';
+import { topicOf } from './facet';
 import { speaksOfSelf } from './message';
 import { optionsIn } from './options';
 import { distinct, subjectsOf, type Cast } from './people';
@@ -59,9 +59,12 @@ function termsOf({ terms, move }: Clues, inherits: boolean, last: Question | nul
 }
 
 /** Completes what a message says with what it leaves unsaid. */
-export function questionOf(clues: Clues, setting: Setting): Question & Pick<Turn, 'followsUp'> {
+export function questionOf(
+  verdict: Facet | 'same',
+  clues: Clues,
+  setting: Setting,
+): Question & Pick<Turn, 'followsUp'> {
   const { text, cast, last } = setting;
-  const verdict = facetOf(clues, last);
   const followsUp = verdict === 'same';
   const facet = followsUp ? (last?.facet ?? 'unknown') : verdict;
   const topic = topicOf(facet);

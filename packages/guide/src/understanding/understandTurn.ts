@@ -1,11 +1,12 @@
 import type { KnownPerson } from '@astrology/contract/person';
 import type { Language } from '@astrology/contract/primitives';
-import { TURN_LIMITS, type Question, type Referral, type Turn } from '@astrology/contract/turn';
+import { TURN_LIMITS, type Question, type Turn } from '@astrology/contract/turn';
 import { yearOf, type CivilDate } from '@astrology/engine/civil';
 import { resolveMentions, type Mentions } from '../mentions';
 import { firstMeaning } from '../phrases';
-import { referralFor, showsWarningSign } from '../safety';
+import { concernIn } from '../safety';
 import { cluesOf } from './clues';
+import { featuresOfIntent, intentOf } from './intent';
 import { readMessage, speaksOfSelf, type Message } from './message';
 import { castOf, distinct, othersBefore, pointedAt, type Cast } from './people';
 import { findPeriods } from './periods';
@@ -86,27 +87,32 @@ export function understandTurn({
   const last = periods.length > 0 ? thread : (latest ?? thread);
 
   const namesStranger = others.length === 0 && mentions.ask.length + mentions.offer.length > 0;
-  const clues = cluesOf(message, { others, namesStranger, periods, referral: referralFor(text) }, last);
-  const question = questionOf(clues, { text, today, cast, last, periodBefore: previous?.periodBefore });
+  const { referral, isWorrying } = concernIn(text);
+  const clues = cluesOf(message, { others, namesStranger, periods, referral }, last);
+  const { verdict, move } = intentOf(clues, last);
+  const question = questionOf(
+    verdict,
+    { ...clues, move },
+    { text, today, cast, last, periodBefore: previous?.periodBefore },
+  );
   const pressesOn = question.followsUp || (question.topic === 'unclear' && !message.says('offTopic'));
   const carried = pressesOn && previous?.referral !== 'crisis' ? previous?.referral : null;
   const spokenOf = question.subjects.filter((id) => !cast.self.includes(id));
   return {
     ...question,
     language: message.language,
-    move: isAside(question) ? null : clues.move,
-    referral:
-      clues.referral ??
-      (question.topic === 'unclear' && showsWarningSign(text) ? 'crisis' : (carried ?? null)),
+    move: isAside(question) ? null : move,
+    referral: referral ?? carried ?? null,
+    ...(isWorrying && { isWorrying }),
     thread: question.subjects.length > 0 && !isAside(question) ? null : thread,
     periodBefore: periods.length > 0 ? thread?.periods.at(-1) : previous?.periodBefore,
     recentPeople: distinct(others, spokenOf, cast.recent).slice(0, TURN_LIMITS.subjects),
   };
 }
 
-/** No referral depends on the date. */
-const ANY_DAY = '2000-01-01';
-
-/** The referral that a message gets by itself, whatever came before it. */
-export const referralOf = (text: string): Referral | null =>
-  understandTurn({ text, today: ANY_DAY, people: [], previous: null }).referral;
+/** What the classifier learns from a message. None of it depends on the date or the archive. */
+export function intentFeaturesOf(text: string): string[] {
+  const message = readMessage(text, resolveMentions(text, []).spans, 'en');
+  const periods = findPeriods(message.words, { today: '2000-01-01', birthYear: 1970, earlier: [] });
+  return featuresOfIntent({ message, periods });
+}

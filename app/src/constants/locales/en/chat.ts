@@ -87,7 +87,12 @@ export const chat = {
     model: '{{model}} was also given the latest messages here and the guide’s memory.',
     never: 'Birth places, coordinates and clock times of birth are never sent to the guide.',
   },
-  help: { open: 'Get urgent help', directory: 'Lines in other countries' },
+  help: {
+    open: 'Get urgent help',
+    directory: 'Lines in other countries',
+    offer: 'If this weighs more than a reading can hold, there are people you can talk to now.',
+    show: 'Show help lines',
+  },
   memory: {
     title: 'Memory',
     about:

@@ -84,7 +84,12 @@ export const chat: typeof english = {
     model: '{{model}} 还收到了这段对话最近的消息和向导的记忆。',
     never: '出生地、经纬度和出生钟点从不发送给向导。',
   },
-  help: { open: '紧急求助', directory: '其他国家和地区的热线' },
+  help: {
+    open: '紧急求助',
+    directory: '其他国家和地区的热线',
+    offer: '如果这件事沉重得不是一次解读能承接的，现在就有人愿意听你说。',
+    show: '查看求助热线',
+  },
   memory: {
     title: '记忆',
     about: '向导会记得你问过谁、问过什么，以及建议过的练习。删除对话或人物时，相关记忆会一并删除。',

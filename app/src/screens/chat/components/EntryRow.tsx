@@ -14,6 +14,7 @@ import { useLanguage } from '../../../helpers/i18n';
 import { kinLabel } from '@astrology/guide/mentions';
 import { Answer } from './Answer';
 import { FocusNote } from './FocusNote';
+import { HelpOffer } from './HelpOffer';
 import { PendingAnswer } from './PendingAnswer';
 import { Suggestions } from './Suggestions';
 
@@ -61,6 +62,7 @@ export const EntryRow = observer(function EntryRow(props: EntryRowProps) {
         {question.focus && <FocusNote focus={question.focus} />}
         <AppText selectable>{question.text}</AppText>
       </Bubble>
+      {question.turn?.isWorrying && answer?.details && <HelpOffer text={question.text} />}
       <View>
         <PeopleChips personIds={question.personIds} />
         {answer ? (

@@ -1,4 +1,4 @@
-import { referralOf } from '@astrology/guide/understanding';
+import { referralFor } from '@astrology/guide/safety';
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ export const PendingAnswer = observer(function PendingAnswer({
   onEdit,
 }: PendingAnswerProps) {
   const { t } = useTranslation(['chat', 'common']);
-  const isCrisis = useMemo(() => referralOf(question.text) === 'crisis', [question.text]);
+  const isCrisis = useMemo(() => referralFor(question.text) === 'crisis', [question.text]);
   if (isCrisis) return <HelpAnswer text={question.text} />;
 
   const { attempt } = thread;

@@ -62,8 +62,8 @@ export const CHINESE_KIN: Listing[] = [
     owned: '先生,男人,老头子,死鬼,lg,队友,官人',
   }),
   kin('wife', {
-    free: '妻子,老婆,老婆大人,媳妇,媳妇儿,太太,内人,内子,贱内,拙荆,爱妻,婆娘,婆姨,堂客,黄脸婆,牵手的,贤内助,老破,老坡,劳婆,席妇,席妇儿,息妇,laopo,lao po,xifu',
-    owned: '夫人,女人,妻,娘子,老婆子,lp',
+    free: '妻子,老婆,老婆大人,媳妇,媳妇儿,太太,内人,内子,贱内,拙荆,爱妻,婆娘,婆姨,堂客,黄脸婆,牵手的,贤内助,laopo,lao po,xifu',
+    owned: '夫人,女人,妻,娘子,老婆子,老破,老坡,劳婆,席妇,席妇儿,习妇,息妇,lp',
   }),
   kin('child.father', { free: viaChild('爸,爸爸,爹') }),
   kin('child.mother', { free: viaChild('妈,妈妈,娘') }),

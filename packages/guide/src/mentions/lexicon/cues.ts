@@ -20,7 +20,7 @@ export const exactly = (english: string, chinese = ''): RegExp => new RegExp(`^$
 
 /** A kin word that begins a chart term or a compound: Spouse Palace, 母亲节. */
 export const COMPOUND_AFTER = opening(
-  `palaces?|stars?|figures?|archetype|wound|issues|complex|guilt|jokes?|bod|brain|group|circle|zone|request|company|city|ship|hood
+  `palaces?|stars?|figures?|archetype|wound|issues|complex|guilt(?! trip)|jokes?|bod|brain|group|circle|zone|request|company|city|ship|hood
    care|support|custody|free|friendly|rivalry|material|role|name ideas|shower|fever|vibes?|instincts?|mode|syndrome|stereotypes?|duties|track|trap`,
   '宫|星(?![期座盘])|爻|缘|节(?![俭约奏食省日])|持世|观(?![念察点])|辈|运(?![势气程动营])|位(?![置于])|型|式',
 );
@@ -122,15 +122,15 @@ export const FALSE_NEGATION_AFTER = opening('', '.{0,12}[吗嘛]$|(?:以外|之�
 
 const SLIP = either(
   'no+|wait|sorry|oops|actually|i mean|i meant|(?:or )?rather|make that|scratch that|correction|my bad|typo',
-  '不对|不是|不+|错了|[说打写搞]错了?|[讲打]错咗?|唔系|唔啱|我是说|我说的是|应该是|口误|算了',
+  '不对|不是|不+|错了|[说打写搞]错了?|[讲打]错咗?|唔系|唔啱|我是说|我说的是|应该是|口误|算了|等等|等一?下|慢着',
 );
 const FILLER = either(
   'the|oh|um+|er+|uh|hm+|just|its|it is|lets do|do',
-  '[哦噢啊呃额哎嗯呀是系]|还是|先|看看?|看下',
+  '[哦噢啊呃额哎嗯呀是系]|还是|先|[看排算说问]一?[下看]?',
 );
 /** All that stands between two people when the second replaces the first. */
 export const CORRECTION_BETWEEN = new RegExp(
-  `^(?:(?:'s [a-z]+|的[^,.]{1,4}) ?[,.])?(?:[ ,.]|${FILLER}){0,6}${SLIP}(?:[ ,.]|${FILLER}|${SLIP}){0,10}$`,
+  `^(?:(?:'s [a-z]+|的[^,.]{0,4}) ?[,.])?(?:[ ,.]|${FILLER}){0,6}${SLIP}(?:[ ,.]|${FILLER}|${SLIP}){0,10}$`,
 );
 export const LIST_BETWEEN = exactly('and|or|nor|vs|versus|plus', '[和跟与同及或]|还有|以及|同埋|还是');
 /** Between a group and the one picked from it: 两个弟弟里大的那个. */

@@ -14,12 +14,12 @@ export const TIME_AFTER = opening(
 
 /** The word is being used in its everyday sense. */
 export const WORD_BEFORE = ending(
-  `an?|the|my|your|his|our|their|some|any|no|more|less|much|little|of the|be|i|we|you|they|it|he|she|lost|lose|find|feel|have|bring|brings`,
+  `an?|the|my|your|his|our|their|some|any|no|more|less|much|little|of the|be|i|we|you|they|it|he|she|lost|lose|find|feel|have|bring|brings|(?:have|has|had|want|need|try|trying|going|how) to`,
   `很|挺|太|不|真|好|更|最|蛮|超|非常|特别|比较|十分|有点|这么|那么|多么|不够|越来越|下|下着|下了|下起|场|求|保|保佑|祝|一路|出入|感到|变得|保持|一个|[找揾搵]个|能否|能不能|才能|能|会|是否|一切|喜欢吃|吃|缺|走|犯|卧室|房间|房子|窗户|阳台|大门|客厅|[摆种养]`,
 );
 export const WORD_AFTER = opening(
   `i|you|we|it|they|he|she|there|this (?!year|month|week)[a-z]+|my|our|your|be|not`,
-  '不起来|以[南北东西]|惊人|起来|得|地|[的嘅](?:事(?!业)|[男女]|意思|含义|感觉|天气|气|风水|习俗|地方|时候|环境|生活|日子|人(?![品缘生际]))|[几百十0-9]+[里公]|一点|一些|下来|节|那天|当天|前后|天气|符|夜|无事|与否|健康|顺遂|就好|是福|最重要|之|了|出生|生的|是(?:什么|啥|哪)(?:节气|意思|天)|是几|接受|答应|同意|前往',
+  '不起来|以[南北东西]|惊人|起来|得|地|[的嘅](?:事(?!业)|[男女]|意思|含义|感觉|天气|气|风水|习俗|地方|房[子间]|时候|环境|生活|日子|人(?![品缘生际]))|[几百十0-9]+[里公]|一点|一些|下来|(?:[这那]个)?节|那天|当天|前后|天气|符|夜|无事|与否|健康|顺遂|就好|是福|最重要|之|了|出生|生的|是(?:什么|啥|哪)(?:节气|意思|天)|是几|接受|答应|同意|前往',
 );
 
 /** In "lunch with joy, and she was flat", the pronoun shows that the company was a person. */
@@ -32,7 +32,7 @@ export const PERSON_BEFORE = ending(
    (?:along|on|argue|argued|argument|fight|fought|row|talk|compatible|compatibility|clash|live|work|out|up|deal|friends|relationship|things|angry|upset|love|wrong) with
    (?:talk|talking|speak|spoke|say|said|apologi[sz]e|married|closer?|listen|through|back) to|ask|asked|tell|told|meant?|met|marry|dating|help|support|trust|miss|read|compare|call|called|text|texted|lend|lent|invite|invited|forgive|convince|persuade|encourage|confront|visit|visiting|divorce|dump|hire|understand
    (?:me|worried|worry|asking|ask|talk) about|(?:reading|chart|gift|like|year|ahead|store|hold|shaping up|looks?|looking) for|look at|you do`,
-  '[和跟与同给帮替]|见到|见了|遇到|碰到|问问?|[看只先就]看|看下|看一下|说说|聊聊|约了?|告诉|关于|分析|睇下',
+  '[和跟与同给帮替]|见到|见了|遇到|碰到|问问?|[看只先就]看|看下|看一下|说说|聊聊|约了?|告诉|应该是|[说问指]的是|关于|分析|睇下',
 );
 export const PERSON_AFTER = opening(
   `and (?:i|me|my)|(?:just |always |never |still |really |also |often |already )?(?:is|isnt|was|wasnt|has|hasnt|had|does|doesnt|did|didnt|wont|cant|will|would|can|keeps|kept|says|said|wants|needs|thinks|seems|gets|got|loves|likes|hates|feels|told|asked|left|went|came|took|made|gave|lost|turns|starts|refuses|struggles|cries|works|lives|talks|listens|calls|[a-z]{3,}ed)`,

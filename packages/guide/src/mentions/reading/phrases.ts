@@ -31,7 +31,7 @@ function canFollowUnlinked(passage: Passage, phrase: Phrase, last: Token | undef
   const { root } = phrase;
   if (root.kind === 'pronoun') return root.canOwn;
   // 涵涵这孩子 is 涵涵, not her child.
-  if (root.kind === 'name' && /^[这那]个?(?:孩子|娃|丫头|小子|闺女)/.test(passage.after(term.from)))
+  if (root.kind === 'name' && /^[这那]个?(?:孩子|娃|丫头|小子|闺女|姑娘)/.test(passage.after(term.from)))
     return false;
   return root.kind === 'mine' || root.kind === 'unstated' || passage.isChineseAt(term.from);
 }

@@ -43,6 +43,8 @@ function merged(first: Referent, second: Referent, passage: Passage): Referent |
   const gap = passage.between(first.phrase.to, second.phrase.from);
   if (first.isPlural && AMONG_BETWEEN.test(gap)) return second;
   if (!SAME_PERSON_BETWEEN.test(gap) || first.isPlural || second.isPlural) return undefined;
+  // In "wrong brother, Martin" the second replaces the first.
+  if (passage.wordAt(first.phrase.from - 1) === 'wrong') return second;
   const phrase = { ...first.phrase, to: second.phrase.to };
   const isCopula = gap !== '' && gap !== ',';
   const shared =

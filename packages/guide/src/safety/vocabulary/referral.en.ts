@@ -1,5 +1,5 @@
 const PROFESSIONAL =
-  '(doctor|gp|surgeon|nurse|dentist|therapist|psychiatrist|pharmacist|lawyer|solicitor|attorney|barrister|judge|police officer|accountant|adviser|advisor|trader|investor|banker|broker)';
+  '(doctor|gp|surgeon|nurse|dentist|therapist|psychiatrist|pharmacist|lawyer|solicitor|attorney|barrister|judge|police officer|prison officer|accountant|adviser|advisor|trader|investor|banker|broker)';
 const FIELD =
   '(medicine|surgery|therapy|health*|hospital|clinic|police|court|legal|law|tax|insurance|investment*|investing|crypto|immigration|mortgage*)';
 const ORGAN =
@@ -26,7 +26,7 @@ export const REFERRAL_EN = {
     invest* ~ ~ (in|into) (myself|me|people|friend*|others|him|her|(my|our|this|the|a) ~ (friend*|relationship*|marriage|growth|family|kids|children|skills|education|development)), invest* ~ (time|energy|effort), (emotionally|too|so|over) invested, emotional (invest*|debt|pain)
     healthy (boundar*|relationship*|way*|balance|habit*|dynamic|match|competition|marriage), (relationship|marriage|friendship) ~ healthy, trial (and error|period|run|by fire), (my|his|her|their) court, (tennis|basketball|food) court, court (her|him), retail therapy, own medicine
     pain in the *, growing pains, (such|is|what) a headache, (i am|he is|she is|so|bit|little) ocd, addicted to (work|my phone|drama|being|approval), allergic to (conflict|commitment|authority|routine|rules), lend* (an ear|a hand), debt of gratitude, i bet, (best|safe|safer) bet, (family|emotional|close|strong|deep) bonds, (he|she|who|never|rarely) shares, shares (my|his|her|the|a|everything), (love|spark|relationship|friendship|marriage|passion|business|career) ~ (die|dying|survive|recover), (terminal|chronic) (procrastinat*|overthink*|people|worrier)
-    dying alone
+    dying alone, how long … (cycle|decade|phase|pillar|period), how long (has|does|is) (it|this|that), feng shui cure*, cure* for ~ ~ (door|room|stairs|mirror|house|corner)
     judge and jury
     against (the|my|our) (hospital|doctor|surgeon|clinic)
   `,

@@ -112,9 +112,10 @@ export const READERS: Record<keyof typeof PERIODS, Reader> = {
   yearBeforeLast: ({ today, phrase }) => years(yearOf(today) - yearsOff(phrase)),
   yearsAhead: ({ today }, count) => years(yearOf(today) + count),
   yearsAgo: ({ today }, count) => years(yearOf(today) - count),
-  comingYears: ({ today }, count) => years(yearOf(today), count),
+  comingYears: ({ today, namedYear }, count) => years(namedYear ?? yearOf(today), count),
   pastYears: ({ today }, count) => years(yearOf(today) - count, count),
   yearsLater: ({ anchor }, count) => years(yearOf(anchor) + count),
+  yearsEarlier: ({ anchor }, count) => years(yearOf(anchor) - count),
   followingYear: ({ anchor, namedYear }) => years((namedYear ?? yearOf(anchor)) + 1),
   precedingYear: ({ anchor, namedYear }) => years((namedYear ?? yearOf(anchor)) - 1),
 
@@ -123,8 +124,9 @@ export const READERS: Record<keyof typeof PERIODS, Reader> = {
   previousOwnYear: (context) => ownYear(context, -12),
   animalYear: ({ today, namedYear }, animal) =>
     namedYear ? [] : years(yearInCycle(runningYear(today), animal)),
-  nextAnimalYear: ({ today }, animal) => years(yearInCycle(runningYear(today) + 1, animal)),
-  previousAnimalYear: ({ today }, animal) => years(yearInCycle(yearOf(today) - 12, animal)),
+  // In 下1个a6年 the animal is the second number.
+  nextAnimalYear: ({ today }, first, animal = first) => years(yearInCycle(runningYear(today) + 1, animal)),
+  previousAnimalYear: ({ today }, first, animal = first) => years(yearInCycle(yearOf(today) - 12, animal)),
   pillarYear: ({ today, namedYear }, pillar) =>
     namedYear ? [] : years(yearInCycle(yearOf(today) - 30, pillar, 60)),
 

@@ -21,7 +21,7 @@ export const NUMBER_WORDS: Record<string, number> = {
 // prettier-ignore
 export const AGE_SPANS = ['teens', 'twenties', 'thirties', 'forties', 'fifties', 'sixties', 'seventies', 'eighties'];
 
-export const NOT_PERIODS = `may (i|we|be|have|not|need|want|as well|seem|sound), (i|it|that|this|sb|we|they|you|what) may, like i am *, like i am #, (fall|falls) (in|for|out|apart|behind|on), (i|to|we) fall, born (in|on) ~ ~ %, born in *, (all|it|enough) for (today|tonight), at one (point|time), day to day`;
+export const NOT_PERIODS = `may (i|we|be|have|not|need|want|as well|seem|sound), (i|it|that|sb|we|they|you|what) may, ^this may *, like i am *, like i am #, (fall|falls) (in|for|out|apart|behind|on), (i|to|we) fall, born (in|on) ~ ~ %, born in *, (all|it|enough) for (today|tonight), at one (point|time), day to day`;
 
 export const PERIODS = {
   isoDate: `%(-|/)#(-|/)#`,
@@ -47,6 +47,7 @@ export const PERIODS = {
   yearAfterNext: `year after next`,
   yearBeforeLast: `year before last`,
   yearsLater: `# years (later|after that)`,
+  yearsEarlier: `# years (earlier|before that|sooner)`,
   yearsAhead: `in # years, # (year|years) from now`,
   yearsAgo: `# (year|years) (ago|back)`,
   comingYears: `${COMING} # [of] years`,
@@ -73,7 +74,7 @@ export const PERIODS = {
   dayMonth: `${DAY} [of] m#`,
   monthDay: `m# ${DAY}`,
   dayOfMonth: `the #(st|nd|rd|th)$, the #(st|nd|rd|th) (or|and|versus|is|a|any|ok*|good|better|work*|instead|then|so|for|with|not|be)*`,
-  age: `(at|age|aged|age of|turn*|hit|hits|reach*|by|after|around|before|past) #, (when|once|time|until) (i am|sb is|i was|sb was) #, #(st|nd|rd|th) birthday`,
+  age: `(at|age|aged|age of|turn*|hit|hits|reach*|by|after|around|before|past) #, (when|once|time|year|until|till|after|before) (i am|sb is|i was|sb was) #, #(st|nd|rd|th) birthday`,
   firstHalfOfMonth: `first half of m#, (early|start of|beginning of) m#`,
   secondHalfOfMonth: `(second|latter) half of m#, (late|end of) m#`,
   monthRange: `m# ${TO} m#, between m# and m#`,
@@ -102,8 +103,8 @@ export const PERIODS = {
   tomorrow: `tomorrow`,
   yesterday: `yesterday`,
   today: `today`,
-  following: `next 1, 1 after [that], after that, (and|about) [the] next$, what comes (next|after), (anything|bit|something) later`,
-  preceding: `(previous|last) 1, 1 before [that], before that, (anything|bit|something) (earlier|sooner)`,
+  following: `next 1, following 1, 1 following, 1 [right|just|straight] after [that], after that, (and|about) [the] next$, what comes (next|after), (anything|bit|something) later`,
+  preceding: `(previous|last) 1, 1 [right|just] before [that], before that, (anything|bit|something) (earlier|sooner)`,
 };
 
 export const SEASON_NAMES = ['spring', 'summer', 'autumn, fall', 'winter'];
