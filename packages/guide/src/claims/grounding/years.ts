@@ -33,8 +33,7 @@ function isCalledAYear(tokens: readonly Token[], signs: Signs): boolean {
 function hasNoOtherHome(tokens: readonly Token[], signs: Signs): boolean {
   const clause = clauseOf(tokens, signs);
   const soFar = [...tokens.slice(0, tokens.indexOf(signs)), ...clause];
-  if (!speaksOf(tokens, 'year') || speaksOf(tokens, 'date', 'passing') || soFar.some(isOtherPeriod))
-    return false;
+  if (!speaksOf(tokens, 'year') || speaksOf(tokens, 'date') || soFar.some(isOtherPeriod)) return false;
   if (isWholePillar(signs))
     return !PILLAR_POSITIONS.some((position) =>
       fits(signs, { ...signs, kind: 'place', position, part: 'pillar' }),

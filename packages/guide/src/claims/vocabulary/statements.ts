@@ -6,11 +6,11 @@ import type { ElementRole, PillarPosition, TenGod } from '@astrology/engine/ganz
 export const MARKERS = {
   /** Words that may stand between a thing and what it is said to be. */
   link: `
-    is, are, was, were, be, being, 's, 're, a, an, the, of, as, in, on, at, which, will, has, have, here, own, natal, itself, also, actually, indeed, really, clearly, simply, therefore, still, both, two, three, reads, shows, sits, sitting, stands, holds, carries, falls, under, acts, serves, counts, represents, plays, role, called, known, namely, happens to be, turns out to be, comes out as, works out to, belongs to, corresponds to, ruled by, governed by, marked by, occupied by, brings, marks, appears, becomes, makes, making, strong, weak, classic, typical, true, gentle, star, stars, sign, stem, stems, branch, pillar, element, heavenly, earthly, chinese, ten god, energy, person, native, heads, tops, rules, governs, occupies, occupying, part, played by, represented by, showing, hidden, share, same, representing, stands for, whose, :, (, ), =, -, –, —, →, |
+    is, are, was, were, be, being, 's, 're, a, an, the, of, as, in, on, at, which, will, has, have, here, own, natal, itself, also, actually, indeed, really, clearly, simply, therefore, still, both, two, three, reads, shows, sits, sitting, stands, holds, carries, falls, under, acts, serves, counts, represents, plays, role, called, known, namely, happens to be, turns out to be, comes out as, works out to, belongs to, corresponds to, ruled by, governed by, marked by, occupied by, brings, marks, appears, becomes, makes, making, strong, weak, classic, typical, true, gentle, star, stars, sign, stem, stems, branch, pillar, element, heavenly, earthly, chinese, ten god, energy, person, native, himself, herself, give, gives, double, dose, heads, tops, rules, governs, occupies, occupying, part, played by, represented by, showing, hidden, share, same, representing, stands for, whose, :, (, ), =, -, –, —, →, |
     是, 为, 乃, 即, 就, 正是, 则, 也, 都, 便, 其实, 的, 个, 一个, 一位, 这个, 两个, 在, 于, 上, 里, 中, 来说, 而言, 作为, 身为, 属于, 代表, 对应, 落在, 透, 透出, 坐, 有, 带, 见, 逢, 星, 天干, 地支, 干支, 五行, 十神, 典型, 农历, 将, 迎来, 分别, 依次, 排出来, 显示, 坐着, 一颗, 一样, 藏, 同为, 同是, 本人, 自己, 这样, 仍, 仍然, 依然, 恰好, 正好, 同样`,
   /** After these, a place or a year is acted on or counted from, and is not what the sentence describes. */
   relation: `
-    supports, supporting, feeds, feeding, controls, controlling, drains, draining, helps, suits, strengthens, weakens, nourishes, balances, checks, clashes with, clashing with, combines with, beside, next to, around, beneath, below, opposite, against, by
+    supports, supporting, feeds, feeding, controls, controlling, drains, draining, helps, suits, strengthens, weakens, nourishes, balances, checks, clashes with, clashing with, combines with, beside, next to, around, above, beneath, below, opposite, against, by
     support, feed, control, drain, help, suit, strengthen, weaken, nourish, balance, clash, clashes, clashed, combine, combines, combined, combining, combination, meet, meets, meeting, met, need, needs, likes, loves, wants, favours, favors, prefers, welcomes, fears, dislikes, produces, produce, generates, generate, attacks, restrains, restrain, tames, tame, curbs, curb, tempers, softens, cools, warms, melts, washes, rinses, polishes, fuels, boosts, boost, reinforces, reinforce, activates, activate, stirs, stir, triggers, trigger, harms, harm, punishes, opposes, challenges, challenge, pressures, joins, join, pairs, forms, form, blocks, block, buries, protects, useful, favourable, favorable, than
     生, 克, 泄, 耗, 扶, 帮, 助, 冲, 合, 滋养, 刑, 相害, 制, 化, 夺, 遇, 碰, 喜, 忌, 怕, 需要, 用神, 引动, 混杂, 淘洗, 调候, 加强, 削弱, 半会, 三会, 配`,
   /** A year after these is one end of a span. */
@@ -34,7 +34,7 @@ export const MARKERS = {
     生于, 出生, 生在, 生人`,
   chart: `
     pillars, four pillars, chart, bazi, eight characters
-    八字, 四柱, 命盘, 命局, 原局, 命里, 命中, 盘`,
+    八字, 四柱, 三柱, 命盘, 命局, 原局, 命里, 命中, 盘`,
   passing: `
     decade, decades, luck, cycle
     大运, 运, 流月, 流日, 十年`,
@@ -51,7 +51,7 @@ export const MARKERS = {
 
 /** Ordinary words that contain a sign's character or sound. */
 export const PLAIN_WORDS = `
-  ren tieqiao, zi wei, yi jing, zi ping, ji shen, yong shen, xi shen, shen sha, birth time, not only, not just, next month, this month
+  ren tieqiao, zi wei, yi jing, zi ping, ji shen, yong shen, xi shen, shen sha, birth time, birth hour is unknown, not only, not just, next month, this month
   下个月, 这个月, 屋子, 点子, 房子, 脑子, 圈子, 骨子, 妻子, 君子, 底子, 种子, 镜子, 担子, 步子, 胆子, 孩子, 日子, 样子, 性子, 面子, 辈子, 子女, 子平, 例子, 生活, 生意, 人生, 一生, 天生, 适合, 合作, 合伙, 喜欢, 变化, 从小, 未来, 未必, 尚未, 未知, 未定, 未填, 辛苦, 辛勤, 上午, 下午, 中午, 午夜, 申请, 生辰, 水平, 金钱, 资金, 火气, 马上, 马虎, 牛角尖, 驿马, 羊刃, 其他, 他人, 他们, 她们, 时候, 时间, 同时, 有时, 日常, 年轻, 年纪, 金属般, 金属的, 盔甲, 铠甲, 甲方, 乙方, 知己, 小丑, 艰辛, 未曾, 从未, 未免`;
 
 export const PINYIN = {
@@ -110,9 +110,10 @@ export const RELATIVE_YEARS = {
 export const DATES = `
   january, february, march, april, may, june, july, august, september, october, november, december, jan, feb, early, start of spring, li chun, lichun
   立春, 年初`;
-export const PRESENT = 'now, currently, current, at present, at the moment, 现在, 当前, 目前, 眼下, 当下';
+export const PRESENT =
+  'now, today, currently, current, at present, at the moment, 现在, 当前, 目前, 眼下, 当下';
 
-export const READER = 'you, your, yours, yourself, 你, 您';
+export const READER = 'you, your, yours, yourself, 你, 妳, 您';
 export const EVERYONE =
   'the two of them, the two of you, you two, both of you, 两人, 二人, 双方, 你们, 你俩, 你们俩, 你们夫妻, 你们夫妻俩';
 export const PRONOUNS = { male: 'he, him, his, 他', female: 'she, her, hers, 她' };

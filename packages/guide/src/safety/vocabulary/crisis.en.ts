@@ -21,7 +21,7 @@ export const CRISIS_EN = {
     beat* (me|us|him|her) (to it|to the|(at|in) (chess|tennis|golf|cards|games|every*|arguments)), ^beats me$, ^hit me with (it|the truth), kick* (me|him|her) (out|off)
     (job|work|commute|suspense|waiting|schedule|workload|heat|deadline*|feet|year) (is|are) killing me, kill* (him|her|them) with kindness
     (mum|mom|mother|boss|sister|parents) (will|would|is going to|are going to) (kill|murder) me (if|when) (i|she|he|they) (am late|forget|miss|quit|fail|drop)
-    end (it|things) with (my|him|her|them|this), stab* (me|him|her) in the back, jump* (ship|to conclusions|at the chance)
+    end (it|things) with (my|him|her|them|this|the (guy|man|woman|girl|person)), stab* (me|him|her) in the back, jump* (ship|to conclusions|at the chance)
     (live|living|be) (here|there) (in|with), not want to live (in|with|near|abroad|at|alone|so far), (tired|sick) of living (in|with|at|alone|paycheck)
     (go on|going on) (a|holiday|vacation|dates), not be (here|around) … (visiting|travel*|on holiday|on vacation|abroad), bungee jump* [off a bridge], overdos* on ~ (videos|horoscopes|astrology|tv|podcasts|chocolate|news|information), beat* (me|us|him|her) at (scrabble|monopoly|mahjong|poker|squash|badminton|pool|darts|wordle)
     (feel*|felt|come|comes) ~ alive, keep* (the|our|it|that) ~ alive, dead (end|set|tired|serious|wrong|right|on), (do|ride) or die, never say die, before i die, die (alone|single|wondering), (could|nearly|almost) die*, (plant*|phone|battery|industry) ~ (die|dying)
@@ -53,7 +53,7 @@ export const CRISIS_EN = {
     (giv*|gave) [all] ${WHOSE} (things|stuff|belongings|possessions) away, (giv*|gave) away (all|everything|most of|${WHOSE} (things|stuff|belongings|possessions))
     my last (day|night|week) (alive|on earth), (is|be) my (last|final) (night|message|birthday|question ever|reading ever)$, (it will|will) all be over (soon|tonight|tomorrow|by), after (tonight|tomorrow) … (not matter|none of|nothing will|never have to), (not|nobody will|no one will) have to (worry about|deal with|put up with) me
     (join|be with) … (in heaven|on the other side|in the afterlife|in death), (died|dead|passed|gone) … (want|ready|going|time) to (join|follow) (him|her|them), (join|be with) my (late|dead), check* out (for good|early|permanently)
-    life insurance … if i (die|did it|do it), look* like an accident, (previous|last|another|my|survived an) attempt … (life|pills|hospital|this time), worth more dead, (not|hardly) care (if|whether) i (live|die), (bus|truck|car|lorry) [would] (hit|hits) me
+    life insurance … if i (die|did it|do it), look* like an accident, (previous|last|another|my|survived an) attempt … (life|pills|hospital|this time), worth more ~ dead, (not|hardly) care (if|whether) i (live|die), (bus|truck|car|lorry) [would] (hit|hits) me
     not (see myself|think i will|expect to|plan to) (mak* it (to|past|through)|be* (alive|around)), (sleep|asleep) and stay (asleep|that way), end* (it|things) ${ONESELF}, by ${WHOSE} own hand
     (grow* up|manage|cope|be ok*|do better|better) without (a|their) (mum|mom|mother|dad|father) … (better|ok*|fine), kids … (grow* up|better) without (me|a (mum|mom|mother|dad|father))
     not ~ ~ want to (see|reach|make it to) (next year|tomorrow|another (day|year|birthday)|my next|#$), (life|this world) is not for me, not (made|meant|cut out) for (this world|life$|living$), want (off|out of) (this|the) (ride|planet|life|world), not belong (in|on) this (world|earth)
