@@ -15,6 +15,6 @@ test.each([
 });
 
 test('training keeps to its size, and gives the same weights each time', () => {
-  expect(train(EXAMPLES, 10).rows.length).toBeLessThanOrEqual(10);
+  expect(train(EXAMPLES, 10).rows.match(/;/g).length).toBeLessThanOrEqual(10);
   expect(train(EXAMPLES, 10)).toEqual(train(EXAMPLES, 10));
 });

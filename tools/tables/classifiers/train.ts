@@ -75,7 +75,7 @@ export function train(examples: readonly Example[], size: number): Weights {
     const kept = [...weights]
       .map(([label, weight]) => [label, Math.round(weight / WEIGHT_UNIT)])
       .filter(([, weight]) => weight);
-    return kept.length > 0 ? `${feature}=${kept.join()}` : [];
+    return kept.length > 0 ? `${feature}=${kept.join()};` : [];
   });
-  return { labels, rows: written.sort() };
+  return { labels, rows: written.sort().join('') };
 }

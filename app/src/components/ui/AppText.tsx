@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { TYPE, useAppTheme, type Tone, type TypeSize } from '../../constants/theme';
+import { TYPE, themedStyles, useAppTheme, type Tone, type TypeSize } from '../../constants/theme';
 
 export interface AppTextProps extends TextProps {
   size?: TypeSize;
@@ -17,16 +17,17 @@ export function AppText({
   style,
   ...text
 }: AppTextProps): ReactElement {
-  const { palette, serifFamily } = useAppTheme();
+  const { serifFamily } = useAppTheme();
+  const tones = useTones();
   return (
     <Text
       {...text}
       style={[
         sizes[size],
-        { color: palette[tone] },
+        tones[tone],
         // The serif face has one weight, and Android drops a face that lacks the weight asked for.
         serif && { fontFamily: serifFamily, fontWeight: '400' },
-        centered && { textAlign: 'center' },
+        centered && styles.centered,
         style,
       ]}
     />
@@ -34,3 +35,7 @@ export function AppText({
 }
 
 const sizes = StyleSheet.create(TYPE);
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const useTones = themedStyles((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }])),
+);

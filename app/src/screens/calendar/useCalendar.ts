@@ -1,11 +1,10 @@
 import { monthGrid } from '@astrology/engine/calendar';
 import { addDays, yearOf, type CivilDate } from '@astrology/engine/civil';
 import { isInCalendar } from '@astrology/engine/dates';
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { FIRST_WEEKDAY } from '../../components/calendar/WeekGrid';
-import { localToday } from '../../helpers/dates';
 import { useLanguage } from '../../helpers/i18n';
+import { useToday } from '../../helpers/useToday';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { archiveOf } from '../../store/ArchiveStore';
 import { useOptionalAccountStore } from '../../store/useAccount';
@@ -31,9 +30,7 @@ export function useCalendar(): CalendarState {
   const navigation = useAppNavigation();
   const language = useLanguage();
   const people = useOptionalAccountStore(archiveOf)?.people;
-  // The tab stays mounted for days, so today is read again on each return to it.
-  useIsFocused();
-  const today = localToday();
+  const today = useToday();
   const prefix = (useRouteParams<'Calendar'>()?.date ?? today).slice(0, 7);
   const month = `${prefix}-01`;
   const cells = useMemo(

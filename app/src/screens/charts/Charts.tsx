@@ -3,7 +3,7 @@ import type { Listed } from '@astrology/contract/records';
 import { SYSTEM_NAMES } from '@astrology/guide/systems';
 import { searchKey } from '@astrology/guide/text';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ChartRow } from '../../components/charts/ChartRow';
 import { useChartWords } from '../../components/charts/useChartWords';
@@ -26,6 +26,18 @@ function matches({ title, question, system }: Listed<'charts'>, sought: string):
   const { en, zh } = SYSTEM_NAMES[system];
   return !sought || searchKey([title, question, en, zh].join(' ')).includes(sought);
 }
+
+const ChartCard = memo(function ChartCard({ chart }: { chart: Listed<'charts'> }) {
+  const navigation = useAppNavigation();
+  return (
+    <View>
+      <Card flush>
+        <ChartRow chart={chart} onPress={() => navigation.navigate('ChartDetail', { chartId: chart.id })} />
+      </Card>
+      <SyncMark collection="charts" id={chart.id} />
+    </View>
+  );
+});
 
 export const Charts = observer(function Charts() {
   const { t, language } = useChartWords();
@@ -76,17 +88,7 @@ export const Charts = observer(function Charts() {
           </View>
         }
         ListEmptyComponent={charts.isLoaded ? empty : null}
-        renderItem={({ item }) => (
-          <View>
-            <Card flush>
-              <ChartRow
-                chart={item}
-                onPress={() => navigation.navigate('ChartDetail', { chartId: item.id })}
-              />
-            </Card>
-            <SyncMark collection="charts" id={item.id} />
-          </View>
-        )}
+        renderItem={({ item }) => <ChartCard chart={item} />}
       />
     </Screen>
   );

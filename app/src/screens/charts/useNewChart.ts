@@ -5,6 +5,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { useDiscardGuard } from '../../navigation/guards/useDiscardGuard';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { drawStalks } from '../../services/charts/drawStalks';
@@ -71,6 +72,11 @@ export function useNewChart(): NewChartState {
     if (here.place) form.setValue('place', here.place, { shouldValidate: true });
   }, [form, here.place]);
 
+  const onSystem = useLatestCallback((next: ChartSystem) => {
+    form.setValue('system', next);
+    form.setValue('method', usualMethod(next));
+    form.clearErrors();
+  });
   const submit = form.handleSubmit(async (order) => {
     const chart = await fulfil(order, account);
     hapticSuccess();
@@ -82,11 +88,7 @@ export function useNewChart(): NewChartState {
     people: archive.people,
     blocked: form.watch('system') === 'ziwei' && chosen?.birthTime === null ? chosen : undefined,
     discardDialog: guard.dialog,
-    onSystem: (next) => {
-      form.setValue('system', next);
-      form.setValue('method', usualMethod(next));
-      form.clearErrors();
-    },
+    onSystem,
     onPlace: (place) => notices.watch(here.choose(place)),
     onAddPerson: () => navigation.navigate('PersonEditor', {}),
     onRectify: ({ id }) => navigation.navigate('Rectification', { personId: id }),

@@ -14,6 +14,7 @@ import { SyncBanner } from '../sync/SyncBanner';
 import { QuickActions } from './components/QuickActions';
 import { RecentConversations } from './components/RecentConversations';
 import { TodayCard } from './components/TodayCard';
+import { useChatWarmUp } from './useChatWarmUp';
 import { useQuickActions } from './useQuickActions';
 
 function partOfDay(hour: number): 'morning' | 'afternoon' | 'evening' {
@@ -27,6 +28,7 @@ export const Home = observer(function Home() {
   const { self, people } = useAccountStore(archiveOf);
   const today = useToday();
   const actions = useQuickActions();
+  useChatWarmUp();
   return (
     <Screen
       top

@@ -1,8 +1,8 @@
 /** A logistic regression, made by `tools/tables/classifiers`. */
 export interface Weights {
   labels: string[];
-  /** Sorted rows of `feature=label,weight,label,weight…`. A label is its index, and a weight is in tenths. */
-  rows: string[];
+  /** Sorted rows of `feature=label,weight,label,weight…;`. A label is its index, and a weight is in tenths. */
+  rows: string;
 }
 
 export const WEIGHT_UNIT = 0.1;
@@ -18,16 +18,16 @@ export function softmax(scores: readonly number[]): number[] {
 }
 
 /** The rows are searched as they are, since building a map of them would hold up a phone's first message. */
-function rowOf(rows: readonly string[], feature: string): number[] {
+function rowOf(rows: string, feature: string): number[] {
   const key = `${feature}=`;
   let [low, high] = [0, rows.length];
   while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((rows[middle] ?? '') < key) low = middle + 1;
-    else high = middle;
+    const start = rows.lastIndexOf(';', ((low + high) >> 1) - 1) + 1;
+    if (rows.slice(start, start + key.length) < key) low = rows.indexOf(';', start) + 1;
+    else high = start;
   }
-  const row = rows[low];
-  return row?.startsWith(key) ? row.slice(key.length).split(',').map(Number) : [];
+  const row = rows.slice(low, rows.indexOf(';', low));
+  return row.startsWith(key) ? row.slice(key.length).split(',').map(Number) : [];
 }
 
 /** How likely each label is, the likeliest first. */

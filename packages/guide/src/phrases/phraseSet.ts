@@ -4,11 +4,21 @@ import { sourceOfList } from './notation';
 
 const USES: Bilingual<(words: string) => boolean> = { en: (words) => /[a-z]/.test(words), zh: hasHan };
 
+const loadedSets: PhraseSet[] = [];
+
+/** Compiles the vocabulary loaded so far for the language of `words`, one list at each step. */
+export function* compilePhrases(words: string): Generator {
+  // V8 interprets a pattern once before it compiles it.
+  for (const set of loadedSets) yield [set.foundIn(words), set.foundIn(words)];
+}
+
 /** Phrases of one meaning, to be looked for in `plainWords`. A language is compiled on first need. */
 export class PhraseSet {
   private readonly compiled: Partial<Bilingual<RegExp>> = {};
 
-  constructor(private readonly lists: Bilingual) {}
+  constructor(private readonly lists: Bilingual) {
+    loadedSets.push(this);
+  }
 
   foundIn(words: string): boolean {
     return this.patternsFor(words).some((pattern) => words.search(pattern) >= 0);

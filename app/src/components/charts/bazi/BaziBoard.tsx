@@ -3,6 +3,7 @@ import type { BaziChart } from '@astrology/engine/bazi';
 import { PILLAR_POSITIONS, voidBranches, type Element } from '@astrology/engine/ganzhi';
 import { ELEMENT_NAMES, baziTermName, signName } from '@astrology/guide/terms';
 import type { ReactElement } from 'react';
+import { AfterFirstFrame } from '../../layouts/AfterFirstFrame';
 import { Section } from '../../layouts/Section';
 import { Card } from '../../ui/Card';
 import { ElementBars } from '../ElementBars';
@@ -26,31 +27,35 @@ export function BaziBoard({ chart }: { chart: BaziChart }): ReactElement {
         placed={PILLAR_POSITIONS.map((place) => ({ place, pillar: pillars[place] }))}
         dayPillar={pillars.day}
       />
-      <Section title={t('bazi.analysis')}>
-        <FactList
-          facts={[
-            [t('bazi.dayMaster'), label(signName(dayMaster))],
-            [
-              t('bazi.strength'),
-              t(`bazi.closeness.${strength.closeness}`, { verdict: t(`bazi.verdicts.${strength.verdict}`) }),
-            ],
-            [t('bazi.structure'), label(baziTermName(structure.god))],
-            [
-              t('bazi.useful'),
-              t(`bazi.closeness.${useful.closeness}`, { verdict: elements(useful.element) }),
-            ],
-            [t('bazi.favourable'), elements(...useful.favourable)],
-            [t('bazi.unfavourable'), elements(...useful.unfavourable)],
-            [t('board.voidBranches'), label(...voidBranches(pillars.day).map(signName))],
-          ]}
-        />
-        <Card>
-          <ElementBars shares={balance} useful={useful.element} />
-        </Card>
-      </Section>
-      <Section title={t('bazi.interactions')}>
-        <InteractionList interactions={interactions} />
-      </Section>
+      <AfterFirstFrame>
+        <Section title={t('bazi.analysis')}>
+          <FactList
+            facts={[
+              [t('bazi.dayMaster'), label(signName(dayMaster))],
+              [
+                t('bazi.strength'),
+                t(`bazi.closeness.${strength.closeness}`, {
+                  verdict: t(`bazi.verdicts.${strength.verdict}`),
+                }),
+              ],
+              [t('bazi.structure'), label(baziTermName(structure.god))],
+              [
+                t('bazi.useful'),
+                t(`bazi.closeness.${useful.closeness}`, { verdict: elements(useful.element) }),
+              ],
+              [t('bazi.favourable'), elements(...useful.favourable)],
+              [t('bazi.unfavourable'), elements(...useful.unfavourable)],
+              [t('board.voidBranches'), label(...voidBranches(pillars.day).map(signName))],
+            ]}
+          />
+          <Card>
+            <ElementBars shares={balance} useful={useful.element} />
+          </Card>
+        </Section>
+        <Section title={t('bazi.interactions')}>
+          <InteractionList interactions={interactions} />
+        </Section>
+      </AfterFirstFrame>
     </>
   );
 }

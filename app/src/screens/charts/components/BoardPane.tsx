@@ -8,6 +8,7 @@ import { BoardKey } from '../../../components/charts/grid/BoardKey';
 import { ReadingSummary } from '../../../components/charts/ReadingSummary';
 import { useChartWords } from '../../../components/charts/useChartWords';
 import { CrisisHelp } from '../../../components/chat/CrisisHelp';
+import { AfterFirstFrame } from '../../../components/layouts/AfterFirstFrame';
 import { Section } from '../../../components/layouts/Section';
 import { AppText } from '../../../components/ui/AppText';
 import { Callout } from '../../../components/ui/Callout';
@@ -28,19 +29,21 @@ export function BoardPane({ chart }: { chart: ChartFacts }): ReactElement {
       <BoardKey text={t('detail.tapHint')} />
       {'method' in chart.payload && <CastPillars pillars={chart.payload.pillars} />}
       <ChartBoard chart={chart} />
-      {'verdict' in reading && (
-        <Section title={t(isNatalSystem(chart.system) ? 'detail.yearReading' : 'detail.reading')}>
-          <Card>
-            <ReadingSummary reading={reading} />
-          </Card>
-          <BoardKey text={t('detail.forReflection')} />
+      <AfterFirstFrame>
+        {'verdict' in reading && (
+          <Section title={t(isNatalSystem(chart.system) ? 'detail.yearReading' : 'detail.reading')}>
+            <Card>
+              <ReadingSummary reading={reading} />
+            </Card>
+            <BoardKey text={t('detail.forReflection')} />
+          </Section>
+        )}
+        <Section title={t('detail.school')}>
+          <AppText size="small" tone="muted">
+            {SCHOOLS[chart.system][language]}
+          </AppText>
         </Section>
-      )}
-      <Section title={t('detail.school')}>
-        <AppText size="small" tone="muted">
-          {SCHOOLS[chart.system][language]}
-        </AppText>
-      </Section>
+      </AfterFirstFrame>
     </>
   );
 }

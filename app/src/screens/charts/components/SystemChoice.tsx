@@ -1,6 +1,6 @@
 import { CHART_SYSTEMS, type ChartSystem } from '@astrology/contract/chart';
 import { SYSTEM_NAMES } from '@astrology/guide/systems';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SystemBadge } from '../../../components/charts/SystemBadge';
 import { useChartWords } from '../../../components/charts/useChartWords';
@@ -9,7 +9,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Tappable } from '../../../components/ui/Tappable';
 import { RADIUS, SPACE, themedStyles } from '../../../constants/theme';
 
-export function SystemChoice({
+export const SystemChoice = memo(function SystemChoice({
   value,
   onChange,
 }: {
@@ -38,7 +38,7 @@ export function SystemChoice({
       </View>
     </FieldFrame>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   systems: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },

@@ -31,7 +31,7 @@ export const ThreadList = observer(function ThreadList({
         data={entries}
         keyExtractor={({ question }) => question.id}
         // An entry is about a screen tall, so the defaults would draw ten screens at once.
-        initialNumToRender={2}
+        initialNumToRender={1}
         maxToRenderPerBatch={2}
         windowSize={7}
         keyboardShouldPersistTaps="handled"

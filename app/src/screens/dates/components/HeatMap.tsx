@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TIER_LOOKS, TierBadge } from '../../../components/calendar/TierBadge';
 import { CELL_TEXT, FIRST_WEEKDAY, WeekGrid } from '../../../components/calendar/WeekGrid';
+import { AfterFirstFrame } from '../../../components/layouts/AfterFirstFrame';
 import { Row } from '../../../components/layouts/Row';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
@@ -89,7 +90,9 @@ export const HeatMap = observer(function HeatMap({
           <AppText role="heading" size="heading" centered>
             {formatDate(date, language, 'month')}
           </AppText>
-          <WeekGrid cells={cellsFrom(date)} />
+          <AfterFirstFrame>
+            <WeekGrid cells={cellsFrom(date)} />
+          </AfterFirstFrame>
         </Card>
       ))}
       <AppText size="small" tone="muted">
