@@ -1,5 +1,4 @@
 import type { Writable } from 'node:stream';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyPluginAsync } from 'fastify';
@@ -12,7 +11,7 @@ import { sessionRoutes } from './auth/routes';
 import { billingRoutes } from './billing/routes';
 import { chatRoutes } from './chat/routes';
 import { ApiError, sendError } from './http/errors';
-import { SECURITY_HEADERS } from './http/headers';
+import { securityHeaders } from './http/headers';
 import { privateLogger } from './http/logging';
 import { webBuild } from './http/web';
 import { libraryRoutes } from './library/routes';
@@ -75,7 +74,7 @@ export async function createServer({
     sendError(new ApiError('notFound', 'No such route'), request, reply),
   );
 
-  await app.register(helmet, SECURITY_HEADERS);
+  app.addHook('onRequest', securityHeaders);
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

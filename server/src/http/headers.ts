@@ -1,6 +1,8 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { onRequestHookHandler } from 'fastify';
+import helmet from 'helmet';
 
-export const SECURITY_HEADERS: FastifyHelmetOptions = {
+// Fastify's own plugin builds this anew for every request.
+const setHeaders = helmet({
   contentSecurityPolicy: {
     // Helmet's defaults would force HTTPS on a home network and stop the sign-in form returning to the app.
     useDefaults: false,
@@ -15,4 +17,7 @@ export const SECURITY_HEADERS: FastifyHelmetOptions = {
   },
   // The sign-in window hands its result to the page that opened it.
   crossOriginOpenerPolicy: false,
-};
+});
+
+export const securityHeaders: onRequestHookHandler = (request, reply, done) =>
+  setHeaders(request.raw, reply.raw, () => done());

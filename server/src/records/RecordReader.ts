@@ -52,6 +52,7 @@ export class RecordReader {
   async changesSince(cursor: number): Promise<ChangePage> {
     const newer = this.rows().where('version', '>', cursor).orderBy('version');
     const sizes = await newer.select('bytes').limit(PAGE_RECORDS).execute();
+    if (sizes.length === 0) return { changes: [], cursor, hasMore: false };
     let total = 0;
     const fitting = sizes.filter(({ bytes }) => (total += bytes) <= PAGE_BYTES).length;
     const rows = await newer

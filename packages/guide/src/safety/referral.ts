@@ -2,7 +2,7 @@ import type { Referral, Turn } from '@astrology/contract/turn';
 import { classify, featuresOf } from '../classifier';
 import { plainWords } from '../phrases';
 import { findingsIn } from './findings';
-import WEIGHTS from './weights.generated.json';
+import WEIGHTS from './weights.generated.json' with { type: 'json' };
 
 /** How sure the classifier must be to do each thing. */
 const ODDS_NEEDED = {

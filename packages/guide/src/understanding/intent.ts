@@ -5,7 +5,7 @@ import { cluesOf, type Clues } from './clues';
 import { ruledFacet, topicOf } from './facet';
 import type { Signal } from './message';
 import { CUES } from './vocabulary';
-import WEIGHTS from './weights.generated.json';
+import WEIGHTS from './weights.generated.json' with { type: 'json' };
 
 type Verdict = Facet | 'same';
 type Odds = (readonly [label: Verdict | Move, likelihood: number])[];

@@ -62,7 +62,9 @@ export const EntryRow = observer(function EntryRow(props: EntryRowProps) {
         {question.focus && <FocusNote focus={question.focus} />}
         <AppText selectable>{question.text}</AppText>
       </Bubble>
-      {question.turn?.isWorrying && answer?.details && <HelpOffer text={question.text} />}
+      {question.turn?.isWorrying && answer?.details && (
+        <HelpOffer text={question.text} language={question.turn.language} />
+      )}
       <View>
         <PeopleChips personIds={question.personIds} />
         {answer ? (
