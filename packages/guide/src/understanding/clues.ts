@@ -21,7 +21,7 @@ export interface Clues extends Pick<
 function moveOf(message: Message, last: Question | null): Move | null {
   if (!last) return MOVES.compare.foundIn(message.words) ? 'compare' : null;
   if (message.says('correction')) return null;
-  const move = firstMeaning(MOVES, SIGNALS.freshWhy.replaceIn(message.words, '_'));
+  const move = firstMeaning(MOVES, SIGNALS.noMove.replaceIn(message.words, '_'));
   return move ?? (message.says('denial') ? 'disagree' : null);
 }
 

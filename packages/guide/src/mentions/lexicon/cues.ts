@@ -30,7 +30,7 @@ export const DAY_TERM = opening('day (?:masters?|pillars?|stems?|branch(?:es)?|e
 /** A kind of person rather than someone: "as a mother", 当妈. */
 export const GENERIC_BEFORE = ending(
   `(?:an?|any|every|no|some|another|many|most|such|your|whose|other)(?: (?:good|bad|better|great|terrible|single|new|working|only|young|strict|supportive|loyal|real|true|stay at home|first time|perfect|rich))*
-   as|being|become|becoming|make|making|made|(?:represents?|stands? for|symboli[sz]es?|signif(?:y|ies)|governs?|rules?|word for|called|(?:trigram|hexagram|star|element|god|pillar|line|palace|officer|wealth|resource) (?:is|means|for|as))(?: the)?`,
+   (?:kind|sort|type) of|as|being|become|becoming|make|making|made|(?:represents?|stands? for|symboli[sz]es?|signif(?:y|ies)|governs?|rules?|word for|called|(?:trigram|hexagram|star|element|god|pillar|line|palace|officer|wealth|resource) (?:is|means|for|as))(?: the)?`,
   `(?:当|做|作为|身为|成为|为人|当上|当了|做了|当好|做好|变成)(?:一?[个名位])?(?:好|合格的|称职的|新手)?
    (?:是|算|像)一?[个名位](?:好|坏|合格的|称职的)?|单亲|单身|全职|新手|职场|[你您]们?的?|很多|许多|有些|有的|别的|其他|一般|天下|现在的
    (?:电视剧?|小说|电影|剧|书|新闻|故事|视频|节目|综艺|段子)[里中上]面?的?|(?<![我有])(?:[男女][人生命]|的人)的?

@@ -100,7 +100,8 @@ const yearsOff = (phrase: string): number => (phrase.startsWith('大') ? 3 : 2);
 export const READERS: Record<keyof typeof PERIODS, Reader> = {
   year: (_, year) => years(year),
   shortYear: (_, year) => years(2000 + year),
-  yearRange: (_, first, end) => {
+  yearRange: (_, start, end) => {
+    const first = start < 100 ? 2000 + start : start;
     const last = end < 100 ? first - (first % 100) + end : end;
     return years(Math.min(first, last), Math.abs(last - first) + 1);
   },

@@ -22,7 +22,7 @@ export const PERIODS = {
   dayMonthYear: ``,
   monthDayYear: ``,
   monthOfYear: ``,
-  yearRange: `%[年]${TO}%, %[年]${TO}#年`,
+  yearRange: `%[年]${TO}%, %[年]${TO}#年, (2|3|4)\\d[年]${TO}(2|3|4)\\d年`,
   year: `%`,
   previousOwnYear: `上[1][个|次]本命年`,
   nextOwnYear: `下[1][个|次]本命年`,
