@@ -33,11 +33,11 @@ export class WorksStore {
   }
 
   contents(workId: string): Promise<WorkContents> {
-    return this.read(pathOfWork(workId), workContentsSchema);
+    return this.read(workId, pathOfWork(workId), workContentsSchema);
   }
 
   chapter(address: ChapterAddress): Promise<Chapter> {
-    return this.read(pathOfChapter(address), chapterSchema);
+    return this.read(address.workId, pathOfChapter(address), chapterSchema);
   }
 
   /** The contents are written last, and a download that fails leaves nothing behind. */
@@ -89,8 +89,10 @@ export class WorksStore {
     await this.account.cache.set(DOWNLOADED_KEY, [...this.downloaded]);
   }
 
-  private async read<Value>(path: string, schema: z.ZodType<Value>): Promise<Value> {
-    return (await this.account.files.get(path, schema)) ?? this.fetch(path, schema);
+  private async read<Value>(workId: string, path: string, schema: z.ZodType<Value>): Promise<Value> {
+    await this.loaded;
+    const kept = this.downloaded.has(workId) ? await this.account.files.get(path, schema) : undefined;
+    return kept ?? this.fetch(path, schema);
   }
 
   private async fetch<Value>(path: string, schema: z.ZodType<Value>): Promise<Value> {

@@ -53,7 +53,7 @@ export function ChapterPanes({ page, ...selecting }: Selecting & { page: OpenPag
   const list = {
     renderItem,
     tabIndex: 0,
-    initialNumToRender: 2,
+    initialNumToRender: 1,
     style: styles.fill,
     contentContainerStyle: CARD_LIST,
   } as const;
