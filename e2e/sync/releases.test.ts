@@ -39,6 +39,10 @@ describe.each(readdirSync(FIXTURES))('what release %s wrote', (release) => {
     expect(asSet(await pullOnNewDevice())).toEqual(asSet(exported.records));
   });
 
+  test('its database serves the library', async () => {
+    expect((await backend.app.inject('/library/categories')).json()).toHaveLength(16);
+  });
+
   test('its device cache opens without a pull, and its unsent work is delivered', async () => {
     const storage = await restoreDevice(readJson('device.json'));
     const { records, sync, cache } = await new SimulatedDevice(backend.app, session, storage).start();

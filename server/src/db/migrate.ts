@@ -8,7 +8,9 @@ import type { Database } from './tables';
 const MIGRATIONS = {
   '001-accounts': accountMigration,
   '002-records': recordsMigration,
-  '003-library': libraryMigration,
+  // Empty, but databases have it on record.
+  '003-library': { up: () => Promise.resolve() },
+  '004-library-tables': libraryMigration,
 };
 
 export async function migrate(db: Database): Promise<void> {

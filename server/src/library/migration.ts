@@ -6,6 +6,7 @@ export const libraryMigration: Migration = {
     const chapterTable = (name: string) =>
       schema
         .createTable(name)
+        .ifNotExists()
         .addColumn('workId', 'text', required)
         .addColumn('edition', 'text', required)
         .addColumn('chapter', 'integer', required);
@@ -13,6 +14,7 @@ export const libraryMigration: Migration = {
     const statements = [
       schema
         .createTable('libraryWorks')
+        .ifNotExists()
         .addColumn('id', 'text', key)
         .addColumn('status', 'text', required)
         .addColumn('chapterCount', 'integer', required)
