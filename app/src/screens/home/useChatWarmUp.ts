@@ -9,7 +9,7 @@ import { useLanguage } from '../../helpers/i18n';
 const START_AFTER_MS = 300;
 const SAMPLES = { en: 'how is next year for my mother', zh: '我妈明年怎么样' };
 
-/** Naming an import loads its module. Each step is short enough not to hold up a tap. */
+/** Naming an import loads its module. A tap can be answered between any two steps. */
 function* stepsOfFirstMessage(text: string): Generator {
   yield GuideText;
   yield resolveMentions(text, []);

@@ -10,6 +10,9 @@ export const is = <Of extends Kind>(token: Token | undefined, ...kinds: Of[]): t
 export const isLinkedBy = (token: Token | undefined, ...links: string[]): boolean =>
   token?.via.some((link) => links.includes(link)) ?? false;
 
+/** Whether 's or 的 ties a token to the one before. */
+export const isPossessed = (token: Token | undefined): boolean => ["'s", '的'].includes(token?.via[0] ?? '');
+
 export const speaksOf = (tokens: readonly Token[], ...kinds: Kind[]): boolean =>
   tokens.some(({ kind }) => kinds.includes(kind));
 export const isYearUnit = (token: Token | undefined): boolean =>
@@ -67,10 +70,7 @@ export function pairsIn<Head extends Kind, Value extends Kind>(
         : is(before, 'relation', 'toward') &&
           isLinkedBy(after, 'is', 'are', '是', '为', 'sits', 'stands', '的');
     const possesses =
-      head === 'place' &&
-      ["'s", '的'].includes(after?.via[0] ?? '') &&
-      after?.via[1] !== OWNED &&
-      isLinkedBy(token, OWNED);
+      head === 'place' && isPossessed(after) && after?.via[1] !== OWNED && isLinkedBy(token, OWNED);
     const isAside = is(after, 'pause') && (!beyond || is(beyond, 'pause', 'stop'));
     // In "Fire feeds Earth, your Resource" the aside names what came just before it.
     const glosses =

@@ -1,5 +1,5 @@
 import { namesBranch, namesWholePillar } from './facts';
-import { is, isDayMaster, isLinkedBy, speaksOf, type Kind } from './pairing';
+import { is, isDayMaster, isLinkedBy, isPossessed, speaksOf, type Kind } from './pairing';
 import type { Part, Token } from './types';
 
 const latest = (tokens: readonly Token[], index: number, ...kinds: Kind[]): Token | undefined =>
@@ -45,7 +45,7 @@ function placeImpliedAfter(tokens: readonly Token[], token: Token, index: number
   if (isSeat && isDayMaster(latest(tokens, index + 1, 'place'))) return dayPart('branch');
   if (!is(token, 'person')) return;
 
-  const possesses = token.isPossessive || ['的', "'s"].includes(after?.via[0] ?? '');
+  const possesses = token.isPossessive || isPossessed(after);
   const standsFor = isLinkedBy(token, 'represents', 'representing', 'stands for', '代表');
   if (standsFor && (isLinkedBy(after, '本人', '自己', '天干') || !(possesses || is(after, 'person', 'word'))))
     return dayPart('stem');

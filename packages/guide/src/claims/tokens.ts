@@ -1,6 +1,7 @@
 import { evenText, hasHan } from '../text';
 import { namesBranch, namesPillar } from './facts';
 import type { Lexicon } from './lexicon';
+import { speaksOf } from './pairing';
 import type { ClaimSubject, Meaning, Naming, Token } from './types';
 
 const PIECE = /[A-Za-z]+|\d+月|\d{4}年?|\d+|'(?:s|re)\b|[^\s*_"“”「」'\\]/g;
@@ -71,7 +72,7 @@ export function tokensOf(sentence: string, lexicon: Lexicon, attention: Attentio
     if (meaning.kind === 'person') {
       // "Your husband" is one person.
       const others = last?.kind === 'person' ? tokens.slice(0, -1) : tokens;
-      const wasOpen = isFirstToName && !others.some(({ kind }) => kind === 'person');
+      const wasOpen = isFirstToName && !speaksOf(others, 'person');
       attend(attention, meaning);
       // "As a Yin Metal day master, you…": until someone is named, a sentence is about whoever it names first.
       if (wasOpen) for (const token of tokens) token.owners = attention.owners;

@@ -10,6 +10,7 @@ const ODDS_NEEDED = {
   toRefer: 0.5,
   toChangeReferral: 0.6,
   toDropReferral: 0.8,
+  toStopOnOneSentence: 0.8,
 };
 /** In a longer message one grave sentence would be outweighed by the rest, so each is also read alone. */
 const SENTENCES_READ_TOGETHER = 3;
@@ -33,7 +34,7 @@ export function concernIn(text: string): Pick<Turn, 'referral' | 'isWorrying'> {
 
   const odds = classify<Referral | 'none'>(WEIGHTS, featuresOf(words, names));
   const gravest = oddsOfGravestSentence(words);
-  if (gravest > ODDS_NEEDED.toDropReferral) return { referral: 'crisis' };
+  if (gravest > ODDS_NEEDED.toStopOnOneSentence) return { referral: 'crisis' };
   const [likeliest = 'none', likelihood = 0] = [...odds][0] ?? [];
   const guess = likeliest === 'none' ? null : likeliest;
   const needed = ODDS_NEEDED[!ruled ? 'toRefer' : guess ? 'toChangeReferral' : 'toDropReferral'];

@@ -19,6 +19,7 @@ export const distinct = <Item>(...lists: (readonly Item[])[]): Item[] => [
   ...new Set(lists.flatMap((list) => list)),
 ];
 export const othersBefore = ({ before, self }: Cast): string[] => before.filter((id) => !self.includes(id));
+const wasAboutSelf = ({ before, self }: Cast): boolean => self.some((id) => before.includes(id));
 const peopleOf = ({ people }: Cast, ids: string[]): KnownPerson[] =>
   ids.flatMap((id) => people.filter((person) => person.id === id));
 const idsOf = (people: readonly KnownPerson[]): string[] => people.map(({ id }) => id);
@@ -74,8 +75,7 @@ function withNobodyNamed(message: Message, asked: Asked, cast: Cast): string[] {
   if (message.says('onlySelf') || message.says('setAside') || cast.before.length === 0) return cast.self;
   if (asked.topic === 'relationship' && asked.facet !== 'idealPartner')
     return cast.before.length > 1 ? cast.before : distinct(cast.self, cast.before);
-  const isOwnWork =
-    asked.topic === 'career' && !asked.followsUp && cast.self.some((id) => cast.before.includes(id));
+  const isOwnWork = asked.topic === 'career' && !asked.followsUp && wasAboutSelf(cast);
   if (!speaksOfSelf(message)) return isOwnWork && asked.move !== 'compare' ? cast.self : cast.before;
   const actsOnIt = ACTED_BY_SELF.includes(asked.topic) && message.says('aboutIt');
   if (asked.move === 'compare' || actsOnIt) return distinct(cast.self, cast.before);
@@ -92,29 +92,28 @@ function counterpart(message: Message, named: string[], asked: Asked, cast: Cast
 
 const ACTED_BY_SELF: readonly Question['topic'][] = ['growth', 'decision'];
 
+/** Whether the user is a subject beside the people named. */
+function takesPart(message: Message, { topic, followsUp }: Asked, cast: Cast): boolean {
+  const isWithOther = message.says('withOther');
+  if (topic === 'dates') return isWithOther;
+  if (speaksOfSelf(message) && (isWithOther || ACTED_BY_SELF.includes(topic))) return true;
+  // After "I nag too much", "my son gets the worst of it" is still about the user.
+  const goesOn = followsUp && topic === 'growth' && wasAboutSelf(cast) && !message.says('correction');
+  return goesOn && (isWithOther || !message.says('elliptical'));
+}
+
 export function subjectsOf(message: Message, named: string[], asked: Asked, cast: Cast): string[] {
   if (message.says('we') && asked.facet !== 'support')
     return distinct(cast.self, named.length > 0 ? named : restOfUs(cast));
   // "My wife would laugh at that" calls a witness.
-  if (asked.move === 'disagree' && cast.before.length > 0) return cast.before;
   const keepsCast =
-    asked.move === 'why' && message.says('they') && named.every((id) => cast.before.includes(id));
+    asked.move === 'disagree' ||
+    (asked.move === 'why' && message.says('they') && named.every((id) => cast.before.includes(id)));
   if (keepsCast && cast.before.length > 0) return cast.before;
   if (message.says('adding')) return distinct(named.length > 0 ? [] : cast.self, cast.before, named);
   if (named.length === 0) return withNobodyNamed(message, asked, cast);
   if (message.says('selfJoined') && speaksOfSelf(message)) return distinct(cast.self, named);
   if (named.length === 1 && (asked.topic === 'relationship' || asked.move === 'compare'))
     return distinct(counterpart(message, named, asked, cast), named);
-  const takesPart =
-    asked.topic === 'dates'
-      ? message.says('withOther')
-      : (speaksOfSelf(message) && ACTED_BY_SELF.includes(asked.topic)) ||
-        (speaksOfSelf(message) && message.says('withOther')) ||
-        // After "I nag too much", "my son gets the worst of it" is still about the user.
-        (asked.followsUp &&
-          asked.topic === 'growth' &&
-          cast.self.some((id) => cast.before.includes(id)) &&
-          !message.says('correction') &&
-          (message.says('withOther') || !message.says('elliptical')));
-  return takesPart ? distinct(cast.self, named) : named;
+  return takesPart(message, asked, cast) ? distinct(cast.self, named) : named;
 }

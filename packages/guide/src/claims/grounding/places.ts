@@ -1,5 +1,5 @@
 import { namesBranch } from '../facts';
-import { is, isDayMaster, speaksOf, type TokenOf } from '../pairing';
+import { is, isDayMaster, isPossessed, speaksOf, type TokenOf } from '../pairing';
 import type { Check, Token } from '../types';
 import {
   NEAR,
@@ -22,7 +22,7 @@ const couldFill = ({ part }: Place, { namings }: Signs): boolean =>
 /** Not so in "what feeds your day master is 戊", or in "your day master's friend is 庚". */
 function isSubject(tokens: readonly Token[], place: Place): boolean {
   const [before, after] = beside(tokens, place);
-  const possesses = isDayMaster(place) && ['的', "'s"].includes(after?.via[0] ?? '');
+  const possesses = isDayMaster(place) && isPossessed(after);
   return !is(before, 'relation', 'toward') && !possesses;
 }
 
