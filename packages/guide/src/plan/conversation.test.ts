@@ -185,3 +185,12 @@ test.each([
 ])('“%s” is answered before any reading', (question, opening) => {
   expect(conversation([WEI])(question).text).toMatch(opening);
 });
+
+test.each([
+  ['最近觉得自己很多余，明年会好起来吗', SELF],
+  ['她最近觉得自己很没用，明年会好起来吗', MOTHER],
+])('after a question about the mother, “%s” is read for the one who feels it', (text, { id }) => {
+  const ask = conversation([SELF, MOTHER]);
+  ask('我妈今年怎么样？');
+  expect(ask(text).turn.subjects).toEqual([id]);
+});

@@ -9,7 +9,7 @@ export const NEW_SUBJECT = holding(
 export const ABOUT_THE_USER = holding(
   `(?:about|and|for|to|just|only) (?:me|myself)(?= ?[,.]|$| now| then| instead)|mine|am i|do i have|will i|my own|(?:i am|im) (?:an?|so|too)
    my (?:[a-z]+ )?(?:chart|career|luck|elements?|day master|year|personality|pillars?|bazi|job|health|wealth|money|love life|future|strengths?|weakness|zodiac|life|colou?r|palace|temperament|work)`,
-  '我自己|我本人|^(?:那|咁)?我呢|说说我|看看我|回到我|我[的嘅](?!意思|话|问题)|我(?:今年|明年|这个月|这辈子|这个?人|份人|最近|八字|命|五行|适合|属|是什么|是不是|什么时候|几时|事业|财运|现在走)',
+  '我自己|(?:觉得|感觉|发现)自己|我本人|^(?:那|咁)?我呢|说说我|看看我|回到我|我[的嘅](?!意思|话|问题)|我(?:今年|明年|这个月|这辈子|这个?人|份人|最近|八字|命|五行|适合|属|是什么|是不是|什么时候|几时|事业|财运|现在走)',
 );
 
 export const GENERAL_QUESTION = holding(
