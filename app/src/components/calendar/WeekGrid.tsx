@@ -20,7 +20,7 @@ export function WeekGrid({ cells }: { cells: readonly ReactNode[] }): ReactEleme
   );
   const names = COLUMNS.map((column) => (
     <AppText key={column} {...CELL_TEXT} size="caption" tone="muted">
-      {weekdayName((FIRST_WEEKDAY[language] + column) % 7)[language].slice(0, 3)}
+      {weekdayName(FIRST_WEEKDAY[language] + column)[language].slice(0, 3)}
     </AppText>
   ));
   return (

@@ -15,7 +15,7 @@ export function listOf(items: readonly string[], language: Language): string {
 
 export const weekdayName = (weekday: number): Bilingual => ({
   en: cyclic(WEEKDAYS, weekday),
-  zh: `周${'日一二三四五六'.charAt(weekday)}`,
+  zh: `周${'日一二三四五六'.charAt(weekday % 7)}`,
 });
 
 export function monthName(date: CivilDate): Bilingual {
